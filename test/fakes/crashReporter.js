@@ -1,0 +1,10 @@
+export const createFakeCrashReporter = () => {
+  const recordedErrors = [];
+
+  return {
+    recordError: error => {
+      recordedErrors.push(error);
+    },
+    recordedErrors,
+  };
+};
