@@ -1,0 +1,3 @@
+export { CROPS } from './catalogue';
+export { findCrop } from './findCrop';
+export { findCropMentions } from './mentions';
