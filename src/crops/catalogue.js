@@ -1,7 +1,37 @@
 import { expandMonthRange } from '../utils/months';
+import beddingFlowers from './data/beddingFlowers.json';
+import biennials from './data/biennials.json';
+import brassicas from './data/brassicas.json';
+import fruiting from './data/fruiting.json';
+import greenManures from './data/greenManures.json';
+import hardyAnnuals from './data/hardyAnnuals.json';
+import kitchenHerbs from './data/kitchenHerbs.json';
+import leaves from './data/leaves.json';
+import legumes from './data/legumes.json';
+import onions from './data/onions.json';
+import perennials from './data/perennials.json';
 import roots from './data/roots.json';
+import stems from './data/stems.json';
+import teaAndSpiceHerbs from './data/teaAndSpiceHerbs.json';
+import tenderAnnuals from './data/tenderAnnuals.json';
 
-const GROUPS = [roots];
+const GROUPS = [
+  roots,
+  onions,
+  stems,
+  brassicas,
+  leaves,
+  legumes,
+  fruiting,
+  kitchenHerbs,
+  teaAndSpiceHerbs,
+  hardyAnnuals,
+  tenderAnnuals,
+  beddingFlowers,
+  biennials,
+  perennials,
+  greenManures,
+];
 
 const splitList = list => list?.split(', ') ?? [];
 
