@@ -42,6 +42,7 @@ export const createFakePhotoFiles = ({ remoteFiles = new Map() } = {}) => {
     },
     findPhotoUri: async fileName =>
       files.has(fileName) ? `file:///documents/photos/${fileName}` : null,
+    listPhotos: async () => [...files.keys()],
     deletePhoto: async fileName => {
       files.delete(fileName);
     },

@@ -1,0 +1,2 @@
+export const createCodedError = (code, message) =>
+  Object.assign(new Error(message), { code });
