@@ -1,0 +1,1 @@
+module.exports = { OCR_LANGUAGES: ['eng', 'nld', 'deu', 'fra'] };

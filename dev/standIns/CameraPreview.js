@@ -1,0 +1,109 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+import { encodeImage } from '../browserFiles';
+import { loadSamplePhotos } from '../samplePhotos';
+
+const NO_WEBCAM_ERRORS = [
+  'NotAllowedError',
+  'NotFoundError',
+  'NotSupportedError',
+];
+
+// Outlives the component, so that the photo after a front is that packet's back.
+let sampleIndex = 0;
+
+const openWebcam = async () => {
+  try {
+    return await navigator.mediaDevices.getUserMedia({
+      video: { facingMode: 'environment', width: { ideal: 1920 } },
+    });
+  } catch (error) {
+    if (NO_WEBCAM_ERRORS.includes(error.name)) {
+      return null;
+    }
+    throw error;
+  }
+};
+
+const loadCurrentSampleUri = async () => {
+  const samples = await loadSamplePhotos();
+  return samples[sampleIndex % samples.length].uri;
+};
+
+/** Shows the webcam. Without one, it shows the sample photos in turn. */
+const CameraPreview = ({ ref, style, onReady, onError }) => {
+  const videoRef = useRef(null);
+  const [sampleUri, setSampleUri] = useState(null);
+  const reportReady = useEffectEvent(() => onReady?.());
+  const reportError = useEffectEvent(error => onError?.(error));
+
+  useEffect(() => {
+    const video = videoRef.current;
+    video.onloadeddata = () => reportReady();
+    const streamPromise = openWebcam()
+      .then(async stream => {
+        if (stream) {
+          video.srcObject = stream;
+        } else {
+          setSampleUri(await loadCurrentSampleUri());
+          reportReady();
+        }
+        return stream;
+      })
+      .catch(error => reportError(error));
+    return () => {
+      streamPromise.then(stream =>
+        stream?.getTracks().forEach(track => track.stop()),
+      );
+    };
+  }, []);
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => {
+      if (sampleUri) {
+        sampleIndex += 1;
+        setSampleUri(await loadCurrentSampleUri());
+        return sampleUri;
+      }
+      const bitmap = await createImageBitmap(videoRef.current);
+      return URL.createObjectURL(
+        await encodeImage(bitmap, { type: 'image/jpeg' }),
+      );
+    },
+  }));
+
+  return (
+    <View style={style} aria-hidden>
+      {sampleUri ? (
+        <img src={sampleUri} alt="" style={styles.sample} />
+      ) : (
+        <video ref={videoRef} autoPlay muted playsInline style={styles.video} />
+      )}
+    </View>
+  );
+};
+
+const styles = {
+  video: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    objectFit: 'cover',
+  },
+  sample: {
+    position: 'absolute',
+    top: '18%',
+    left: '16%',
+    width: '68%',
+    height: '56%',
+    objectFit: 'contain',
+  },
+};
+
+export default CameraPreview;

@@ -1,0 +1,3 @@
+import CameraPreview from './CameraPreview';
+
+export const camera = { Preview: CameraPreview };

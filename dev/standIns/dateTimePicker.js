@@ -1,0 +1,3 @@
+import DateTimeInput from './DateTimeInput';
+
+export const dateTimePicker = { Picker: DateTimeInput };
