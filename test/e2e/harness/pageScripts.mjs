@@ -1,0 +1,82 @@
+// These functions run in the page, so they cannot refer to this module's scope.
+
+/** Init script: the values are set once, so that changes survive a reload. */
+export const seedLocalStorage = values =>
+  Object.entries(values)
+    .filter(([key]) => localStorage.getItem(key) === null)
+    .forEach(([key, value]) => localStorage.setItem(key, value));
+
+/** Init script: takes navigator.onLine from localStorage. */
+export const overrideOnlineState = () =>
+  Object.defineProperty(navigator, 'onLine', {
+    get: () => localStorage.getItem('isOnline') !== 'false',
+  });
+
+export const changeOnlineState = isOnline => {
+  localStorage.setItem('isOnline', isOnline);
+  window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+};
+
+/** Init script: makes opening the webcam fail. */
+export const breakWebcam = () => {
+  navigator.mediaDevices.getUserMedia = () =>
+    Promise.reject(
+      new DOMException('Could not start the camera', 'NotReadableError'),
+    );
+};
+
+/** Init script: a webcam that films the JPEG last given to window.showPhoto. */
+export const installFakeWebcam = initialPhotoBase64 => {
+  const image = new Image();
+  const canvas = document.createElement('canvas');
+  const drawFrame = () => canvas.getContext('2d').drawImage(image, 0, 0);
+  window.showPhoto = async base64 => {
+    image.src = `data:image/jpeg;base64,${base64}`;
+    await image.decode();
+    canvas.width = image.width;
+    canvas.height = image.height;
+    drawFrame();
+  };
+  const initialPhotoPromise = window.showPhoto(initialPhotoBase64);
+  navigator.mediaDevices.getUserMedia = async () => {
+    await initialPhotoPromise;
+    const stream = canvas.captureStream();
+    drawFrame();
+    return stream;
+  };
+};
+
+/** React Native's AppState follows the page's visibility. */
+export const changeVisibility = visibilityState => {
+  Object.defineProperty(document, 'visibilityState', {
+    value: visibilityState,
+    configurable: true,
+  });
+  document.dispatchEvent(new Event('visibilitychange'));
+};
+
+/** Resolves once the DOM has not changed for quietMs, or after timeoutMs. */
+export const waitForQuietDom = async ({ quietMs, timeoutMs }) => {
+  const deadline = performance.now() + timeoutMs;
+  let hasChanged = true;
+  const observer = new MutationObserver(() => {
+    hasChanged = true;
+  });
+  observer.observe(document.body, {
+    attributes: true,
+    characterData: true,
+    childList: true,
+    subtree: true,
+  });
+  const isLoading = () =>
+    document.fonts.status === 'loading' ||
+    [...document.images].some(
+      image => !image.complete && image.loading !== 'lazy',
+    );
+  while ((hasChanged || isLoading()) && performance.now() < deadline) {
+    hasChanged = false;
+    await new Promise(resolve => setTimeout(resolve, quietMs));
+    await new Promise(requestAnimationFrame);
+  }
+  observer.disconnect();
+};
