@@ -1,0 +1,3 @@
+export * from './metrics';
+export { PACKET_TINTS } from './palettes';
+export { createStylesHook, useColors } from './useColors';
