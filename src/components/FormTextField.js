@@ -1,0 +1,19 @@
+import { useController } from 'react-hook-form';
+import TextField from './TextField';
+
+/** A TextField bound to react-hook-form; typing re-renders only this field. */
+const FormTextField = ({ control, name, ...textFieldProps }) => {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...textFieldProps}
+    />
+  );
+};
+
+export default FormTextField;

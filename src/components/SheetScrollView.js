@@ -1,0 +1,26 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme';
+
+// Without a responder inside the ScrollView, the sheet's swipe handler takes
+// every touch and the content cannot scroll.
+const claimTouch = () => true;
+
+const SheetScrollView = ({ children }) => (
+  <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+    <View onStartShouldSetResponder={claimTouch} style={styles.content}>
+      {children}
+    </View>
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
+  content: {
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.tiny,
+    paddingBottom: SPACING.gap,
+  },
+});
+
+export default SheetScrollView;
