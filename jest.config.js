@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@notifee',
+  '@exodus/bytes',
   'immer',
   'react-redux',
 ];
@@ -19,6 +20,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],

@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const CalendarScreen = () => <Screen />;
+
+export default CalendarScreen;

@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const ExportScreen = () => <Screen />;
+
+export default ExportScreen;

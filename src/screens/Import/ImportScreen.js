@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const ImportScreen = () => <Screen />;
+
+export default ImportScreen;

@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const LibraryScreen = () => <Screen />;
+
+export default LibraryScreen;

@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const PacketDetailScreen = () => <Screen />;
+
+export default PacketDetailScreen;

@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const PacketFormScreen = () => <Screen />;
+
+export default PacketFormScreen;

@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const PhotoViewerScreen = () => <Screen />;
+
+export default PhotoViewerScreen;

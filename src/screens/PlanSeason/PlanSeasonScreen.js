@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const PlanSeasonScreen = () => <Screen />;
+
+export default PlanSeasonScreen;

@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const ScanScreen = () => <Screen />;
+
+export default ScanScreen;

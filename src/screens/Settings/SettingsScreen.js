@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const SettingsScreen = () => <Screen />;
+
+export default SettingsScreen;

@@ -1,0 +1,5 @@
+import Screen from '../../components/Screen';
+
+const ThisMonthScreen = () => <Screen />;
+
+export default ThisMonthScreen;

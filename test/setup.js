@@ -1,0 +1,9 @@
+import { configure } from '@testing-library/react-native';
+
+// The first render of a test file loads most of the app.
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
