@@ -1,0 +1,2 @@
+export const deleteOwnAccount = session =>
+  session.request({ method: 'delete', url: '/account' });
