@@ -1,0 +1,50 @@
+const DASHES = /[‐-―−]/g;
+const DOUBLE_QUOTES = /[“”„″«»]|['’′]{2}/g;
+const SINGLE_QUOTES = /[‘’‚′`´]/g;
+const DEGREE_SIGNS = /[º˚]/g;
+const VULGAR_FRACTIONS = /[¼-¾⅐-⅞]/g;
+const LIGATURES_AND_SIGNS = /[ﬀ-ﬄ℃℉Ⅰ-Ⅻ]/g;
+const HORIZONTAL_SPACE = /[^\S\n]+/g;
+
+/** Reduces the typographic variants of a character to one form. */
+export const normalizeCharacters = text =>
+  text
+    .normalize('NFC')
+    .replace(DASHES, '-')
+    .replace(DOUBLE_QUOTES, '"')
+    .replace(SINGLE_QUOTES, "'")
+    .replace(DEGREE_SIGNS, '°')
+    .replace(LIGATURES_AND_SIGNS, sign => sign.normalize('NFKC'))
+    .replace(VULGAR_FRACTIONS, fraction => ` ${fraction.normalize('NFKD')}`)
+    .replace(/⁄/g, '/')
+    .replace(/×/g, 'x')
+    .replace(HORIZONTAL_SPACE, ' ')
+    .trim();
+
+const DIGIT_BY_LETTER = { l: '1', I: '1', '|': '1', O: '0', o: '0', S: '5' };
+
+// A short run of digits and of letters that resemble digits, such as "l5" or "2O".
+const DIGIT_LIKE_RUN =
+  /(^|[\s(:x/-])([\dlI|OoS][\dlI|Oo.,]{0,5})(?=$|[\s)°"/-]|[cm]m\b|g\b)/g;
+const LONE_ONE_BEFORE_UNIT = /(^|[\s(:-])[lI|](?= ?(?:[cm]m|inch)\b|[/-]\d|")/g;
+const MISSING_LEADING_ZERO = /(^|[\s(:-])\.(?=\d)/g;
+const SPLIT_DECIMAL = /\b0([.,]) (?=\d)/g;
+const MISREAD_CENTIMETRES = /(\d ?)(?:crn|em|om|cni)\b/g;
+const MISREAD_DEGREE_SIGN = /(\d ?)["*'?o](?= ?[CF]\b)/g;
+const LOST_SPACE_BEFORE_CAPITAL = /([a-zà-ÿ]{2})(?=[A-Z][a-zà-ÿ]{2})/g;
+
+const repairDigits = (match, boundary, run) =>
+  /\d/.test(run)
+    ? boundary + run.replace(/[lI|OoS]/g, letter => DIGIT_BY_LETTER[letter])
+    : match;
+
+/** Undoes the errors that text recognition makes in numbers, units and spaces. */
+export const repairRecognitionErrors = text =>
+  text
+    .replace(MISREAD_DEGREE_SIGN, '$1°')
+    .replace(MISREAD_CENTIMETRES, '$1cm')
+    .replace(DIGIT_LIKE_RUN, repairDigits)
+    .replace(LONE_ONE_BEFORE_UNIT, (match, boundary) => `${boundary}1`)
+    .replace(MISSING_LEADING_ZERO, (match, boundary) => `${boundary}0.`)
+    .replace(SPLIT_DECIMAL, '0$1')
+    .replace(LOST_SPACE_BEFORE_CAPITAL, '$1 ');

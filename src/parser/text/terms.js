@@ -1,0 +1,132 @@
+import { LANGUAGES } from '../languages';
+import { getLexicon, matchPhrase } from './lexicon';
+import { correctSpelling } from './spelling';
+import { isCapitalized, isUpperCase, tokenize } from './tokenize';
+
+const NO_TAGS = Object.freeze({});
+const MAX_MONTH_ABBREVIATION_LENGTH = 4;
+const MIN_FOREIGN_WORD_LENGTH = 5;
+
+const TAGS_BY_MARK = new Map([
+  ['-', { rangeTo: true }],
+  ['>', { rangeTo: true, minimum: true }],
+  ['→', { rangeTo: true }],
+  ['…', { rangeTo: true }],
+  ['≥', { minimum: true }],
+  ['+', { and: true }],
+  ['~', { approximately: true }],
+  ['±', { approximately: true }],
+  ['°', { unit: 'degree' }],
+  ['"', { unit: 'in' }],
+  ["'", { unit: 'ft' }],
+]);
+
+const countVotes = tokens => {
+  const votes = new Map(Object.keys(LANGUAGES).map(language => [language, 0]));
+  for (const { text } of tokens) {
+    const languages = getLexicon().languagesByWord.get(text);
+    if (languages && text.length > 1) {
+      languages.forEach(language =>
+        votes.set(language, votes.get(language) + 1 / languages.size),
+      );
+    }
+  }
+  return votes;
+};
+
+const sortByVotes = (languages, votes) =>
+  [...languages].sort((first, second) => votes.get(second) - votes.get(first));
+
+/** Lists all language codes, the likeliest language of `text` first. */
+export const rankLanguages = text =>
+  sortByVotes(Object.keys(LANGUAGES), countVotes(tokenize(text)));
+
+// The likeliest language that knows a word decides its meaning: "lente" is a
+// season in Dutch and an adjective in French. A short word of another language is
+// likely a coincidence, unless it is a month or a unit after a number.
+const matchInLanguages = (tokens, index, languages, packetLanguage) => {
+  for (const language of languages) {
+    const match = matchPhrase(tokens, index, language);
+    const isTrusted =
+      match &&
+      (language === languages[0] ||
+        language === packetLanguage ||
+        match.tags.month ||
+        (match.tags.unit && tokens[index - 1]?.kind !== 'word') ||
+        tokens[match.endIndex - 1].end - tokens[index].start >=
+          MIN_FOREIGN_WORD_LENGTH);
+    if (isTrusted) {
+      return match;
+    }
+  }
+  return null;
+};
+
+const isAbbreviation = ({ tags, text }) =>
+  tags.abbreviation ||
+  (tags.month && text.length <= MAX_MONTH_ABBREVIATION_LENGTH);
+
+const startsSentence = ({ kind, raw, tags }) =>
+  kind === 'word' &&
+  isCapitalized(raw) &&
+  !(isUpperCase(raw) && (tags.rangeTo || tags.depth || tags.spacing));
+
+const isAbbreviationDot = (term, previous, next) =>
+  term.text === '.' &&
+  previous &&
+  next &&
+  (':,)/'.includes(next.text) ||
+    (isAbbreviation(previous) && !startsSentence(next)));
+
+/**
+ * Splits `text` into terms: tokens with the `tags` that the language tables give
+ * them, one term for a whole phrase. `packetLanguages` breaks ties between the
+ * languages of `text`.
+ */
+export const readTerms = (text, packetLanguages = Object.keys(LANGUAGES)) => {
+  const tokens = correctSpelling(tokenize(text));
+  const languages = sortByVotes(packetLanguages, countVotes(tokens));
+  const terms = [];
+  for (let index = 0; index < tokens.length;) {
+    const token = tokens[index];
+    const match =
+      token.kind === 'number'
+        ? null
+        : matchInLanguages(tokens, index, languages, packetLanguages[0]);
+    index = match?.endIndex ?? index + 1;
+    const { end } = tokens[index - 1];
+    terms.push({
+      kind: token.kind,
+      text: token.text,
+      raw: text.slice(token.start, end),
+      start: token.start,
+      end,
+      tags: match?.tags ?? TAGS_BY_MARK.get(token.text) ?? NO_TAGS,
+    });
+  }
+  return terms.filter(
+    (term, index) =>
+      !isAbbreviationDot(term, terms[index - 1], terms[index + 1]),
+  );
+};
+
+export const hasTag = (term, tags) => tags.some(tag => term.tags[tag]);
+
+export const containsTag = (terms, tags) =>
+  terms.some(term => hasTag(term, tags));
+
+export const isUnknownWord = term =>
+  term.kind === 'word' && term.tags === NO_TAGS;
+
+/** Returns the first index from `startIndex` whose term fails `isSkipped`. */
+export const skipTerms = (terms, startIndex, isSkipped, maxCount = 4) => {
+  let index = startIndex;
+  while (
+    index < terms.length &&
+    index - startIndex < maxCount &&
+    isSkipped(terms[index])
+  ) {
+    index += 1;
+  }
+  return index;
+};

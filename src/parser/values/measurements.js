@@ -1,0 +1,121 @@
+import {
+  MILLIMETRES_PER_UNIT,
+  roundTo,
+  toCelsius,
+  toMillimetres,
+} from '../../utils/units';
+import { skipTerms } from '../text/terms';
+import { readAmount } from './amounts';
+
+const DAYS_PER_UNIT = { day: 1, week: 7, fortnight: 14, month: 30 };
+const METRIC_UNITS = ['mm', 'cm', 'm', 'C'];
+const TEMPERATURE_UNITS = ['C', 'F', 'degree'];
+// No seed germinates above this in Celsius, or below it in Fahrenheit.
+const MAX_BARE_CELSIUS = 39;
+
+const toLength = ({ low, high }) => {
+  const [lowMm, highMm] = [low, high].map(
+    ({ value, unit }) => value * MILLIMETRES_PER_UNIT[unit],
+  );
+  return {
+    kind: 'length',
+    lengthMm: toMillimetres((lowMm + highMm) / 2, 'mm'),
+  };
+};
+
+const toTemperature = ({ low, high }) => {
+  const isFahrenheit =
+    high.unit === 'F' ||
+    (high.unit === 'degree' && high.value > MAX_BARE_CELSIUS);
+  const [minC, maxC] = [low, high].map(({ value }) =>
+    isFahrenheit ? toCelsius(value) : roundTo(value, 1),
+  );
+  return { kind: 'temperature', minC, maxC };
+};
+
+const toDuration = ({ low, high }) => {
+  const [minDays, maxDays] = [low, high].map(({ value, unit }) =>
+    Math.round(value * DAYS_PER_UNIT[unit]),
+  );
+  return { kind: 'duration', minDays, maxDays };
+};
+
+const toMeasurement = amount => {
+  const { unit } = amount.high;
+  if (unit in MILLIMETRES_PER_UNIT) {
+    return toLength(amount);
+  }
+  if (unit in DAYS_PER_UNIT) {
+    return toDuration(amount);
+  }
+  return TEMPERATURE_UNITS.includes(unit)
+    ? toTemperature(amount)
+    : { kind: 'quantity' };
+};
+
+const applyUnit = (amount, defaultUnit) => ({
+  ...amount,
+  low: { ...amount.low, unit: amount.low.unit ?? defaultUnit },
+  high: { ...amount.high, unit: amount.high.unit ?? defaultUnit },
+});
+
+const convertAmount = (amount, defaultUnit) => {
+  const unit = amount.high.unit ?? (amount.high.isWord ? null : defaultUnit);
+  return unit
+    ? {
+        ...toMeasurement(applyUnit(amount, unit)),
+        unit,
+        endIndex: amount.endIndex,
+      }
+    : null;
+};
+
+/** Reads one amount, or the two lengths of "30 x 10 cm" with `crossLengthMm`. */
+const readSingleSystem = (terms, index, defaultUnit) => {
+  const first = readAmount(terms, index);
+  if (!first) {
+    return null;
+  }
+  const isCross = ['x', '*', 'by'].includes(terms[first.endIndex]?.text);
+  const second = isCross && readAmount(terms, first.endIndex + 1);
+  const cross = second && convertAmount(second, defaultUnit);
+  if (cross?.kind !== 'length') {
+    return convertAmount(first, defaultUnit);
+  }
+  const length = convertAmount(first, cross.unit);
+  return length?.kind === 'length'
+    ? { ...length, crossLengthMm: cross.lengthMm, endIndex: cross.endIndex }
+    : length;
+};
+
+const isMetric = ({ unit }) => METRIC_UNITS.includes(unit);
+
+/**
+ * Reads the length, temperature, duration or quantity at `terms[index]`, or null.
+ * Of a value printed in two systems, as in `1/4" (6 mm)`, the metric one is kept.
+ */
+export const readMeasurement = (terms, index, defaultUnit = null) => {
+  const first = readSingleSystem(terms, index, defaultUnit);
+  if (!first) {
+    return null;
+  }
+  const secondIndex = skipTerms(
+    terms,
+    first.endIndex,
+    ({ text, tags }) => '(/['.includes(text) || tags.or || tags.approximately,
+  );
+  const second =
+    secondIndex > first.endIndex && readSingleSystem(terms, secondIndex, null);
+  if (second?.kind !== first.kind || isMetric(first) === isMetric(second)) {
+    return first;
+  }
+  return {
+    ...(isMetric(first) ? first : second),
+    endIndex: skipTerms(
+      terms,
+      second.endIndex,
+      term => ')]'.includes(term.text),
+      1,
+    ),
+  };
+};
