@@ -1,11 +1,25 @@
-import { findCropMentions } from './mentions';
+import { matchCropNames } from './mentions';
 
 // Holds every name of the largest library, and bounds names typed in a form.
 const MAX_CACHE_SIZE = 20000;
 
 const cropsByName = new Map();
 
-/** Returns the first crop that `name` spells exactly, else the first inexact one. */
+const findBestCrop = name => {
+  const matches = matchCropNames(name);
+  const bestMatch =
+    matches.find(
+      ({ mention, isHomograph }) => mention.isExact && !isHomograph,
+    ) ??
+    matches.find(({ mention }) => mention.isExact) ??
+    matches[0];
+  return bestMatch?.mention.crop ?? null;
+};
+
+/**
+ * Returns the crop in a packet's `name`, or null. Of several, the first that is
+ * spelled exactly and is no common word wins: "Dragon Tongue bean" is a bean.
+ */
 export const findCrop = name => {
   if (!name) {
     return null;
@@ -14,9 +28,7 @@ export const findCrop = name => {
     if (cropsByName.size >= MAX_CACHE_SIZE) {
       cropsByName.clear();
     }
-    const mentions = findCropMentions(name);
-    const mention = mentions.find(({ isExact }) => isExact) ?? mentions[0];
-    cropsByName.set(name, mention?.crop ?? null);
+    cropsByName.set(name, findBestCrop(name));
   }
   return cropsByName.get(name);
 };

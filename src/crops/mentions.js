@@ -4,14 +4,14 @@ import { findCropByKey, findCropBySimilarKey } from './nameIndex';
 
 // Digits belong to a word because recognition confuses them with letters.
 const WORD_PATTERN = /[0-9A-Za-zÀ-ÖØ-öø-ž\u0300-\u036f]+/g;
-const NAME_SEPARATOR_PATTERN = /^(\s*[-‐‑]\s*|\s+|['’]\s?)$/;
+const NAME_SEPARATOR_PATTERN = /^(\s*[-‐‑]\s*|\s+|[ -]?['’]\s?)$/;
 const MAX_NAME_WORD_COUNT = 5;
 const SEED_SUFFIX_PATTERN = /(samen|saatgut|zaad|zaden)$/;
 const COMPOUND_PATTERN = new RegExp(
   `^[a-z]{3,}?(${matching.compoundHeads.join('|')})$`,
 );
 const HOMOGRAPHS = new Set(matching.homographs);
-const ORDINARY_WORDS = new Set(matching.ordinaryWords);
+const ORDINARY_WORDS = new Set(Object.values(matching.ordinaryWords).flat());
 
 const splitWords = text =>
   Array.from(text.matchAll(WORD_PATTERN), match => ({
@@ -49,15 +49,15 @@ const findCropInCompound = key => {
 };
 
 const findInexactCrop = ({ key, wordCount }) => {
-  if (ORDINARY_WORDS.has(key)) {
-    return null;
-  }
   const crop = findCropBySimilarKey(key, wordCount);
   return crop ?? (wordCount === 1 ? findCropInCompound(key) : null);
 };
 
 const matchLongestPhrase = phrases => {
   for (const phrase of phrases) {
+    if (ORDINARY_WORDS.has(phrase.key)) {
+      continue;
+    }
     const exactCrop = findCropByKey(phrase.key);
     const crop = exactCrop ?? findInexactCrop(phrase);
     if (crop) {
@@ -67,27 +67,41 @@ const matchLongestPhrase = phrases => {
   return null;
 };
 
-/**
- * Lists the crops named in `text`, in order and without overlap. `endIndex` is
- * exclusive. `isExact` is false for a name with one wrong letter and for a
- * compound that the catalogue does not list.
- */
-export const findCropMentions = text => {
+/** Lists every mention in `text`, and marks those that are also common words. */
+export const matchCropNames = text => {
   const words = splitWords(text);
-  const mentions = [];
+  const matches = [];
   let wordIndex = 0;
   while (wordIndex < words.length) {
-    const { startIndex } = words[wordIndex];
-    const match = matchLongestPhrase(listPhrases(text, words, wordIndex));
+    const { key, startIndex } = words[wordIndex];
+    const phrases = listPhrases(text, words, wordIndex);
+    // No name starts with a single letter, and "à juin" is not "ajuin".
+    const match = key.length > 1 ? matchLongestPhrase(phrases) : null;
     if (match) {
       const { crop, endIndex, isExact } = match;
       const name = text.slice(startIndex, endIndex).toLowerCase();
-      // Inside a sentence, "mais" and "rue" are French words and not crops.
-      if (wordIndex === 0 || !HOMOGRAPHS.has(name)) {
-        mentions.push({ crop, startIndex, endIndex, isExact });
-      }
+      matches.push({
+        mention: { crop, startIndex, endIndex, isExact },
+        isHomograph: HOMOGRAPHS.has(name),
+      });
     }
     wordIndex += match?.wordCount ?? 1;
   }
-  return mentions;
+  return matches;
 };
+
+const isTitleStart = (text, index) => index === 0 && /[A-Z]/.test(text[index]);
+
+/**
+ * Lists the crops named in `text`, in order and without overlap. `endIndex` is
+ * exclusive. `isExact` is false for a name with one wrong letter and for a
+ * compound that the catalogue does not list. A name that is also a common word
+ * (French "mais", German "Beet") counts only as the capitalized first word.
+ */
+export const findCropMentions = text =>
+  matchCropNames(text)
+    .filter(
+      ({ mention, isHomograph }) =>
+        !isHomograph || isTitleStart(text, mention.startIndex),
+    )
+    .map(({ mention }) => mention);

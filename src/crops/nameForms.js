@@ -42,7 +42,7 @@ const PLURAL_RULES = {
   fr: getFrenchPlurals,
 };
 
-const splitName = name => foldText(name).split(/[ '-]/);
+const splitName = name => foldText(name).split(/[ '-]+/);
 
 /** Lists the spellings of `name` as folded words: Möhre is also Moehre. */
 export const getSpellings = name => {
