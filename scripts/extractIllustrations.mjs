@@ -6,7 +6,6 @@ import { createRequire } from 'node:module';
 const ICON_NAMES = [
   'beans',
   'bell-pepper',
-  'blossom',
   'broccoli',
   'carrot',
   'cherry-blossom',

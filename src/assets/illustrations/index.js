@@ -1,22 +1,23 @@
 import { findCrop } from '../../crops';
+import { DRAWINGS } from './drawings';
 import fluentEmoji from './fluentEmoji.generated.json';
 import namesByTint from './tints.json';
-
-const BODIES = fluentEmoji;
 
 const TYPE_ILLUSTRATIONS = {
   vegetable: 'leafy-green',
   herb: 'herb',
-  flower: 'blossom',
+  flower: 'cherry-blossom',
   other: 'seedling',
 };
+
+const getBody = name => fluentEmoji[name] ?? DRAWINGS[name].join('');
 
 const ILLUSTRATIONS = new Map(
   Object.entries(namesByTint).flatMap(([tint, names]) =>
     names.map(name => [
       name,
       {
-        svg: `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">${BODIES[name]}</svg>`,
+        svg: `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">${getBody(name)}</svg>`,
         tint,
       },
     ]),

@@ -1,0 +1,26 @@
+// Chosen to match the Fluent Emoji Flat icons that the drawings sit beside.
+export const LIME = '#c3ef3c';
+export const GREEN = '#86d72f';
+export const MID_GREEN = '#63b526';
+export const DARK_GREEN = '#44911b';
+export const EMERALD = '#00d26a';
+export const TEAL = '#008463';
+export const RED = '#f8312f';
+export const CRIMSON = '#ca0b4a';
+export const WINE = '#990838';
+export const DARK_ORANGE = '#ff6723';
+export const ORANGE = '#ff822d';
+export const AMBER = '#ffb02e';
+export const YELLOW = '#fcd53f';
+export const MAGENTA = '#f70a8d';
+export const PINK = '#ff6dc6';
+export const LIGHT_PINK = '#ffa6dc';
+export const DARK_PURPLE = '#533566';
+export const PURPLE = '#8d65c5';
+export const LILAC = '#b794ea';
+export const BLUE = '#0074ba';
+export const LIGHT_BLUE = '#00a6ed';
+export const BROWN = '#6d4534';
+export const TAN = '#f3c07b';
+export const CREAM = '#ffdea7';
+export const IVORY = '#fffbea';
