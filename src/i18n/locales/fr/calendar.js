@@ -1,1 +1,147 @@
-export default {};
+export default {
+  view: {
+    label: 'Vue du calendrier',
+    month: 'Mois',
+    season: 'Saison',
+  },
+  sowingCount_one: '{{count}} semis',
+  sowingCount_other: '{{count}} semis',
+  sowingsInMonth: '{{sowings}} en {{month}}',
+  sowingsInYear: '{{sowings}} en {{year}}',
+  listWithMore: '{{list}} et {{moreCount}} de plus',
+  tomorrow: 'Demain',
+  loading: 'Chargement de vos semis',
+  goToToday: 'Revenir à aujourd’hui',
+  previous: {
+    month: 'Mois précédent',
+    year: 'Année précédente',
+  },
+  next: {
+    month: 'Mois suivant',
+    year: 'Année suivante',
+  },
+  section: {
+    overdue: 'En retard',
+    inSeason: 'À semer en {{month}}',
+    outOfSeason: 'Reste de votre stock',
+  },
+  noPlansTitle: 'Rien de prévu en {{month}}',
+  noPlansMessage:
+    'Touchez une date pour prévoir un semis, ou laissez Sowshelf proposer les dates.',
+  noStockTitle: 'Aucun sachet en stock',
+  noStockMessage:
+    'Ajoutez un sachet pour voir quand le semer et planifier votre saison.',
+  scanPacket: 'Scanner un sachet',
+  plannedLegend: 'Prévu',
+  share: {
+    action: 'Partager les semis en fichier d’agenda',
+    calendarName: 'Semis Sowshelf',
+    failed: 'Le fichier d’agenda n’a pas pu être partagé.',
+  },
+  plan: {
+    notInStock: 'Pas en stock',
+    state: {
+      overdue: 'En retard',
+      due: 'Pour aujourd’hui',
+      done: 'Semé',
+      skipped: 'Ignoré',
+    },
+    notSynced: 'Non synchronisé',
+    checkbox: 'Fait : {{packet}}, {{date}}',
+    markDone: 'Marquer comme semé',
+    reopen: 'Remettre au programme',
+    edit: 'Déplacer ou modifier',
+    skip: 'Ignorer ce semis',
+    series_one: '{{count}} autre semis dans cette série',
+    series_other: '{{count}} autres semis dans cette série',
+  },
+  form: {
+    title: 'Semer le {{date}}',
+    packet: 'Sachet',
+    choosePacket: 'Choisir un sachet',
+    packetRequired: 'Choisissez le sachet à semer.',
+    method: 'Où semer',
+    date: 'Date',
+    dateOutOfRange: 'Choisissez une date entre aujourd’hui et dans 18 mois.',
+    sameDayPlans: 'Aussi ce jour-là : {{packets}}',
+    quantity: 'Quantité',
+    quantityPlaceholder: 'ex. 1 rang',
+    note: 'Note',
+    notePlaceholder: 'Quelle planche, quel bac ?',
+    invalidText: 'Utilisez au plus {{maxLength}} caractères ordinaires.',
+    save: 'Enregistrer le semis',
+  },
+  inWindow: {
+    indoor: 'Dans sa période en intérieur, {{range}}',
+    outdoor: 'Dans sa période en extérieur, {{range}}',
+  },
+  outsideWindow: {
+    indoor: 'Hors de sa période en intérieur, {{range}}',
+    outdoor: 'Hors de sa période en extérieur, {{range}}',
+  },
+  noWindow: {
+    indoor: 'Le sachet n’indique aucun mois en intérieur',
+    outdoor: 'Le sachet n’indique aucun mois en extérieur',
+  },
+  picker: {
+    search: 'Chercher un sachet',
+    inSeason: 'De saison',
+    noResults: 'Aucun sachet trouvé. Essayez un autre mot.',
+  },
+  repeat: {
+    label: 'Répéter',
+    never: 'Jamais',
+    interval_one: 'Chaque semaine',
+    interval_other: 'Toutes les {{count}} semaines',
+    explanation:
+      'Les semis se répètent jusqu’à la fin de la période du sachet.',
+    summary: '{{sowings}}, le dernier le {{date}}',
+    none: '1 semis : aucune répétition ne tient dans la période.',
+  },
+  scope: {
+    title: {
+      move: 'Quels semis déplacer ?',
+      delete: 'Quels semis supprimer ?',
+    },
+    single: 'Ce semis',
+    later: 'Celui-ci et les suivants',
+    beyondHorizon:
+      'Les suivants ne peuvent pas aller si loin : le dernier serait dans plus de 18 mois.',
+  },
+  toast: {
+    created_one: 'Semis prévu le {{date}}',
+    created_other: '{{count}} semis prévus',
+    moved_one: 'Déplacé au {{date}}',
+    moved_other: '{{count}} semis déplacés',
+    deleted_one: 'Semis supprimé',
+    deleted_other: '{{count}} semis supprimés',
+    edited: 'Semis enregistré',
+    status: {
+      done: 'Marqué comme semé',
+      skipped: 'Semis ignoré',
+      planned: 'Remis au programme',
+    },
+    markUsedUp: 'Sachet épuisé',
+    usedUp: 'Sachet marqué comme épuisé',
+  },
+  season: {
+    title: 'Planifier ma saison',
+    introduction:
+      'Cochez ce que vous voulez cultiver. Touchez une date pour la modifier.',
+    group: {
+      suggested: 'Proposés',
+      planned: 'Déjà prévus',
+      noWindow: 'Sans mois de semis',
+    },
+    existing: {
+      planned: 'Prévu le {{date}}',
+      done: 'Semé le {{date}}',
+    },
+    selectAll: 'Tout cocher',
+    selectNone: 'Tout décocher',
+    adjust: 'Modifier la date pour {{packet}}, {{sowing}}',
+    done: 'Terminé',
+    nothingSelected: 'Cochez un sachet',
+    save: 'Enregistrer {{sowings}}',
+  },
+};

@@ -1,1 +1,147 @@
-export default {};
+export default {
+  view: {
+    label: 'Kalenderweergave',
+    month: 'Maand',
+    season: 'Seizoen',
+  },
+  sowingCount_one: '{{count}} zaaimoment',
+  sowingCount_other: '{{count}} zaaimomenten',
+  sowingsInMonth: '{{sowings}} in {{month}}',
+  sowingsInYear: '{{sowings}} in {{year}}',
+  listWithMore: '{{list}} en nog {{moreCount}}',
+  tomorrow: 'Morgen',
+  loading: 'Je planning ophalen',
+  goToToday: 'Naar vandaag',
+  previous: {
+    month: 'Vorige maand',
+    year: 'Vorig jaar',
+  },
+  next: {
+    month: 'Volgende maand',
+    year: 'Volgend jaar',
+  },
+  section: {
+    overdue: 'Te laat',
+    inSeason: 'Te zaaien in {{month}}',
+    outOfSeason: 'Rest van je voorraad',
+  },
+  noPlansTitle: 'Niets gepland in {{month}}',
+  noPlansMessage:
+    'Tik op een datum om te plannen, of laat Sowshelf de data voorstellen.',
+  noStockTitle: 'Geen zakjes op voorraad',
+  noStockMessage:
+    'Voeg een zakje toe om te zien wanneer je het zaait en je seizoen te plannen.',
+  scanPacket: 'Scan een zakje',
+  plannedLegend: 'Gepland',
+  share: {
+    action: 'Planning delen als agendabestand',
+    calendarName: 'Sowshelf-zaaiplanning',
+    failed: 'Het agendabestand kon niet worden gedeeld.',
+  },
+  plan: {
+    notInStock: 'Niet op voorraad',
+    state: {
+      overdue: 'Te laat',
+      due: 'Vandaag zaaien',
+      done: 'Gezaaid',
+      skipped: 'Overgeslagen',
+    },
+    notSynced: 'Niet gesynchroniseerd',
+    checkbox: 'Gezaaid: {{packet}}, {{date}}',
+    markDone: 'Markeer als gezaaid',
+    reopen: 'Opnieuw inplannen',
+    edit: 'Verplaatsen of wijzigen',
+    skip: 'Deze keer overslaan',
+    series_one: 'Nog {{count}} zaaimoment in deze reeks',
+    series_other: 'Nog {{count}} zaaimomenten in deze reeks',
+  },
+  form: {
+    title: 'Zaaien op {{date}}',
+    packet: 'Zakje',
+    choosePacket: 'Kies een zakje',
+    packetRequired: 'Kies het zakje dat je wilt zaaien.',
+    method: 'Waar zaaien',
+    date: 'Datum',
+    dateOutOfRange: 'Kies een datum van vandaag tot 18 maanden vooruit.',
+    sameDayPlans: 'Ook die dag: {{packets}}',
+    quantity: 'Hoeveelheid',
+    quantityPlaceholder: 'bijv. 1 rij',
+    note: 'Notitie',
+    notePlaceholder: 'Welk bed of bakje?',
+    invalidText: 'Gebruik maximaal {{maxLength}} gewone tekens.',
+    save: 'Planning bewaren',
+  },
+  inWindow: {
+    indoor: 'In de zaaitijd voor binnen, {{range}}',
+    outdoor: 'In de zaaitijd voor buiten, {{range}}',
+  },
+  outsideWindow: {
+    indoor: 'Niet in de zaaitijd voor binnen, {{range}}',
+    outdoor: 'Niet in de zaaitijd voor buiten, {{range}}',
+  },
+  noWindow: {
+    indoor: 'Het zakje noemt geen maanden voor binnen',
+    outdoor: 'Het zakje noemt geen maanden voor buiten',
+  },
+  picker: {
+    search: 'Zakjes zoeken',
+    inSeason: 'In het seizoen',
+    noResults: 'Geen zakje gevonden. Probeer een ander woord.',
+  },
+  repeat: {
+    label: 'Herhalen',
+    never: 'Nooit',
+    interval_one: 'Elke week',
+    interval_other: 'Elke {{count}} weken',
+    explanation:
+      'Het zaaien herhaalt zich tot de zaaitijd van het zakje voorbij is.',
+    summary: '{{sowings}}, het laatste op {{date}}',
+    none: '1 zaaimoment: er past geen herhaling in de zaaitijd.',
+  },
+  scope: {
+    title: {
+      move: 'Wat wil je verplaatsen?',
+      delete: 'Wat wil je verwijderen?',
+    },
+    single: 'Dit zaaimoment',
+    later: 'Dit en de volgende',
+    beyondHorizon:
+      'De volgende kunnen niet zo ver mee: het laatste zou meer dan 18 maanden vooruit liggen.',
+  },
+  toast: {
+    created_one: 'Gepland op {{date}}',
+    created_other: '{{count}} zaaimomenten gepland',
+    moved_one: 'Verplaatst naar {{date}}',
+    moved_other: '{{count}} zaaimomenten verplaatst',
+    deleted_one: 'Zaaimoment verwijderd',
+    deleted_other: '{{count}} zaaimomenten verwijderd',
+    edited: 'Planning bewaard',
+    status: {
+      done: 'Gemarkeerd als gezaaid',
+      skipped: 'Zaaimoment overgeslagen',
+      planned: 'Opnieuw ingepland',
+    },
+    markUsedUp: 'Zakje is op',
+    usedUp: 'Zakje gemarkeerd als op',
+  },
+  season: {
+    title: 'Plan mijn seizoen',
+    introduction:
+      'Vink aan wat je wilt kweken. Tik op een datum om die te wijzigen.',
+    group: {
+      suggested: 'Voorgesteld',
+      planned: 'Al gepland',
+      noWindow: 'Geen zaaimaanden',
+    },
+    existing: {
+      planned: 'Gepland op {{date}}',
+      done: 'Gezaaid op {{date}}',
+    },
+    selectAll: 'Alles aanvinken',
+    selectNone: 'Alles uitvinken',
+    adjust: 'Datum wijzigen voor {{packet}}, {{sowing}}',
+    done: 'Klaar',
+    nothingSelected: 'Vink een zakje aan',
+    save: '{{sowings}} bewaren',
+  },
+};
