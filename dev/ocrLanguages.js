@@ -1,1 +1,2 @@
-module.exports = { OCR_LANGUAGES: ['eng', 'nld', 'deu', 'fra'] };
+// Tesseract prefers the first language, and English drops accents.
+module.exports = { OCR_LANGUAGES: ['deu', 'fra', 'nld', 'eng'] };

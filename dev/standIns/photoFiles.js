@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import { encodeImage, loadBitmap } from '../browserFiles';
 
 const MAX_SIDE_PIXELS = 1600;
@@ -45,6 +45,8 @@ export const photoFiles = {
     }
     return uriByFileName.get(fileName);
   },
+
+  listPhotos: () => keys(store),
 
   deletePhoto: async fileName => {
     await del(fileName, store);
