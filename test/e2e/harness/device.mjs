@@ -66,6 +66,18 @@ const createContext = async (browser, options) => {
   return context;
 };
 
+// Metro answers a build error with JSON, which would leave the page blank.
+const loadApp = async (page, url) => {
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(/index\.bundle/, { timeout: LOAD_TIMEOUT_MS }),
+    page.goto(url),
+  ]);
+  if (!bundleResponse.ok()) {
+    const { message } = await (await fetch(bundleResponse.url())).json();
+    throw new Error(`The preview does not build: ${message}`);
+  }
+};
+
 /** Opens the app in a browser context of its own. docs/development.md lists the options. */
 export const openDevice = async (
   { browser, previewUrl, server },
@@ -109,9 +121,7 @@ export const openDevice = async (
       page.waitForResponse('**/auth/request'),
       textbox.press('Enter'),
     ]);
-    const codeInput = page.locator(
-      '[autocomplete$="-code"], [autocomplete$="-otp"]',
-    );
+    const codeInput = page.locator('[autocomplete="one-time-code"]');
     const code = await server.readCode(email);
     await Promise.all([
       page.waitForResponse(isLastSyncPage),
@@ -122,7 +132,7 @@ export const openDevice = async (
 
   await setInsets(SAFE_AREA_INSETS);
   const query = new URLSearchParams({ apiPort, fontScale: options.fontScale });
-  await page.goto(`${previewUrl}/preview/app?${query}`);
+  await loadApp(page, `${previewUrl}/preview/app?${query}`);
 
   return {
     page,

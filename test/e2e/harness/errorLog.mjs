@@ -1,7 +1,13 @@
-// Chromium logs every failed request, which the app handles, and Tesseract's
-// worker writes its diagnostics to stderr.
+const THIRD_PARTY_MESSAGES = [
+  // Chromium logs every failed request, also those that the app handles.
+  /^Failed to load resource/,
+  // react-native-web's TouchableWithoutFeedback, the backdrop of every modal.
+  /^Accessing element\.ref was removed in React 19/,
+];
+
+// Tesseract's worker writes its diagnostics to stderr.
 const isFromApp = message =>
-  !message.text().startsWith('Failed to load resource') &&
+  !THIRD_PARTY_MESSAGES.some(pattern => pattern.test(message.text())) &&
   !message.location().url.includes('/preview/ocr/');
 
 /** Returns an array that receives the page's console errors and exceptions. */

@@ -31,7 +31,6 @@ export const openState = async (environment, state, variantName) => {
     ...state.deviceOptions,
   });
   const { page, t } = device;
-  await page.locator('#root *').first().waitFor({ state: 'attached' });
   await state.setUp?.({ page, t, device, account, server: environment.server });
   await device.waitForIdle();
   return device;
