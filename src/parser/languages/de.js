@@ -140,6 +140,11 @@ export const de = {
       'ca, circa, etwa, rund, ungefähr, nur, gut, knapp, schon, bereits',
     per: 'pro, je, in (einen|jeden|jedes)',
     clauseBreak: 'dann, danach, aber, später, anschließend, für, damit',
+    produce: 'blüten',
+    seedling: 'sämlinge, pflänzchen, blättchen',
+    sinceSowing: 'nach [der|dem] (aussaat|saat)',
+    noun: 'früchte, hülsen, stiele',
+    postfix: 'tief, auseinander, hoch, lang, breit',
     abbreviation: 'ca, min[d], max, [keim]temp, bzw, u, anf, opt, exp, mhd',
     company:
       'saat[en|gut|zucht], samen[haus|zucht|bau], sämereien, gmbh, kg, ag',

@@ -159,6 +159,13 @@ export const en = {
     per: 'per, (in|to|into) (a|each|every), each, together',
     clauseBreak:
       'then, but, for, so, while, before, ready for, leaving, allowing',
+    produce: 'crop[s], flower[s], bloom[s], blossom[s], shoots',
+    seedling: 'seedlings, leaves',
+    sinceSowing: '(from|after) sowing',
+    noun: 'plants, stations, stem[s], vine[s], fruit[s], root[s], pod[s], head[s]',
+    postfix: `deep, down, apart, tall, high, long, wide, across, thick, minimum,
+      between [the|each|your] (row|rows|drills|plant|plants|seedlings|them|seeds),
+      or (warmer|more|above|higher|less|cooler), min, max[imum]`,
     abbreviation:
       'in[s], ft, approx, avg, av, min, max, temp, germ, wt, exp, oz',
     company: `seed[s], seedsmen, co, company, sons, ltd, inc, llc, nurser(y|ies),

@@ -121,6 +121,11 @@ export const fr = {
     approximately: 'env[iron], à peu près, seulement, près de',
     per: 'par, dans chaque',
     clauseBreak: 'puis, ensuite, mais, pour, afin',
+    produce: 'fleurs',
+    seedling: 'plantules, pousses',
+    sinceSowing: 'après [le] semis',
+    noun: 'tiges, fruits, gousses, racines',
+    postfix: 'min[i|imum], max[i|imum], au moins, les un(s|es) des autres',
     abbreviation: 'env, min, max, temp, prof, exp',
     company:
       'graine[s], semence[s], graineterie, grainier[s], ferme de, sa[s|rl], fils',

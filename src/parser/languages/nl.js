@@ -141,6 +141,12 @@ export const nl = {
     approximately: 'ca, circa, ongeveer, ong, zo n, plm, slechts, gemiddeld',
     per: 'per, bij elkaar, in (een|elk|elke|ieder)',
     clauseBreak: 'daarna, dan, maar, vervolgens, later, voor een, om, zodat',
+    produce: 'bloemen',
+    seedling: 'plantjes, zaailingen, blaadjes, sprietjes, groen',
+    sinceSowing: 'na [het|de] (zaaien|zaai)',
+    noun: 'vruchten, peulen, stelen',
+    postfix:
+      'diep, (uit|van) elkaar, uiteen, hoog, lang, breed, of (meer|hoger)',
     abbreviation: 'ca, ong, min, max, [kiem]temp, t.h.t, tht, exp, gr, v.a',
     company:
       'zaden, zaad[handel|huis|teelt], tuinzaden, kwekerij, bv, b.v, zonen',

@@ -4,12 +4,15 @@ const SINGLE_QUOTES = /[‘’‚′`´]/g;
 const DEGREE_SIGNS = /[º˚]/g;
 const VULGAR_FRACTIONS = /[¼-¾⅐-⅞]/g;
 const LIGATURES_AND_SIGNS = /[ﬀ-ﬄ℃℉Ⅰ-Ⅻ]/g;
+// eslint-disable-next-line no-control-regex
+const CONTROL_CHARACTERS = /[\x00-\x09\x0b-\x1f]/g;
 const HORIZONTAL_SPACE = /[^\S\n]+/g;
 
 /** Reduces the typographic variants of a character to one form. */
 export const normalizeCharacters = text =>
   text
     .normalize('NFC')
+    .replace(CONTROL_CHARACTERS, ' ')
     .replace(DASHES, '-')
     .replace(DOUBLE_QUOTES, '"')
     .replace(SINGLE_QUOTES, "'")

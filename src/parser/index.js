@@ -1,0 +1,95 @@
+import { isSouthernHemisphere } from '../planning/frostWindows';
+import {
+  extractGerminationDays,
+  extractTemperatures,
+} from './fields/germination';
+import { extractLengths } from './fields/lengths';
+import { extractDates, extractQuantity } from './fields/packaging';
+import { extractType } from './fields/type';
+import { extractWindows } from './fields/windows';
+import { arrangeSide, readParagraphs } from './layout';
+import { readSentences } from './sentences';
+import { rankLanguages } from './text/terms';
+import { extractTitle } from './title';
+
+const MAX_SHORT_TEXT_LENGTH = 80;
+const MAX_RAW_TEXT_LENGTH = 10000;
+const MONTH_DAY = /^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const DEFAULT_FIRST_FROST_MONTH = { northern: 10, southern: 4 };
+
+const truncateText = (text, maxLength) =>
+  // A cut must not leave half of a surrogate pair.
+  text
+    ?.slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim() || null;
+
+const getSideText = ({ rows, edgeLines }) =>
+  [
+    ...rows.map(row => row.map(line => line.text).join('  ')),
+    ...edgeLines.map(line => line.text),
+  ].join('\n');
+
+const getCalendarOptions = frostDates => {
+  const isSouthern = isSouthernHemisphere(frostDates);
+  const firstFrostMonth = frostDates.firstFrostDate
+    ? Number(frostDates.firstFrostDate.slice(0, 2))
+    : DEFAULT_FIRST_FROST_MONTH[isSouthern ? 'southern' : 'northern'];
+  return { isSouthern, firstFrostMonth };
+};
+
+// A variety such as "May Queen" or "de 18 jours" must not be read as an instruction.
+const createVarietyRemover = variety => {
+  if (!variety?.includes(' ')) {
+    return text => text;
+  }
+  const pattern = new RegExp(
+    variety.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'),
+    'gi',
+  );
+  return text => text.replace(pattern, '').trim();
+};
+
+/**
+ * Reads the recognized lines (`{text, frame?}`) of a packet's two sides into packet
+ * fields. A field that the packet does not clearly state is null or []; `type` is
+ * null only when `name` is. The frost dates (`MM-DD`, optional) turn `frostWindows`
+ * into months.
+ */
+export const parsePacket = ({
+  frontLines,
+  backLines,
+  lastFrostDate,
+  firstFrostDate,
+} = {}) => {
+  const frostDates = {
+    lastFrostDate: MONTH_DAY.test(lastFrostDate) ? lastFrostDate : null,
+    firstFrostDate: MONTH_DAY.test(firstFrostDate) ? firstFrostDate : null,
+  };
+  const [front, back] = [frontLines, backLines].map(arrangeSide);
+  const rawText = [front, back].map(getSideText).join('\n\n');
+  const languages = rankLanguages(rawText);
+  const title = extractTitle(front.rows.flat(), back.rows.flat(), languages);
+  const removeVariety = createVarietyRemover(title.variety);
+  const calendarOptions = getCalendarOptions(frostDates);
+  const sentences = [front, back]
+    .flatMap(side => readParagraphs(side, languages, removeVariety))
+    .flatMap(paragraph => readSentences(paragraph, languages, calendarOptions));
+
+  return {
+    name: truncateText(title.name, MAX_SHORT_TEXT_LENGTH),
+    variety: truncateText(title.variety, MAX_SHORT_TEXT_LENGTH),
+    brand: truncateText(title.brand, MAX_SHORT_TEXT_LENGTH),
+    ...extractType(title, sentences),
+    ...extractWindows(sentences, frostDates),
+    ...extractLengths(sentences),
+    ...extractTemperatures(sentences),
+    ...extractGerminationDays(sentences),
+    ...extractDates(sentences),
+    quantityNote: truncateText(
+      extractQuantity(sentences),
+      MAX_SHORT_TEXT_LENGTH,
+    ),
+    rawScanText: truncateText(rawText, MAX_RAW_TEXT_LENGTH),
+  };
+};

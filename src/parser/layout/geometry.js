@@ -1,0 +1,143 @@
+const MAX_SLOPE = 0.2;
+const SLOPE_TOLERANCE = 0.012;
+const MIN_ALIGNED_PAIR_COUNT = 3;
+const MIN_SIDEWAYS_TEXT_LENGTH = 4;
+const MIN_HEIGHT_SHARE = 0.4;
+const NARROW_CHARACTERS = /[ iljtfrI.,:'!-]/g;
+const WIDE_CHARACTERS = /[A-HK-Zmw]/g;
+
+/** How many lines apart, from the top down, two related lines can be. */
+export const NEIGHBOUR_COUNT = 12;
+
+export const getMedian = values =>
+  [...values].sort((first, second) => first - second)[
+    Math.floor(values.length / 2)
+  ];
+
+const isSideways = ({ text, frame }) =>
+  text.length >= MIN_SIDEWAYS_TEXT_LENGTH && frame.height > frame.width * 1.2;
+
+const getCentreY = ({ top, height }) => top + height / 2;
+
+// Lines that share a left margin (`anchor` 0) or a centre (0.5) reveal the skew.
+const listMarginSlopes = (frames, anchor, slope) => {
+  const points = frames
+    .map(frame => ({
+      x: frame.left + frame.width * anchor,
+      y: getCentreY(frame) + frame.width * (anchor - 0.5) * slope,
+      height: frame.height,
+    }))
+    .sort((first, second) => first.y - second.y);
+  return points.flatMap((point, index) =>
+    points
+      .slice(index + 1, index + NEIGHBOUR_COUNT)
+      .filter(other => other.y - point.y > point.height)
+      .map(other => (point.x - other.x) / (other.y - point.y))
+      .filter(value => Math.abs(value) < MAX_SLOPE),
+  );
+};
+
+const fitMargin = (frames, anchor) => {
+  const roughSlope = getMedian(listMarginSlopes(frames, anchor, 0)) ?? 0;
+  const slopes = listMarginSlopes(frames, anchor, roughSlope);
+  const slope = getMedian(slopes);
+  const pairCount = slopes.filter(
+    value => Math.abs(value - slope) < SLOPE_TOLERANCE,
+  ).length;
+  return { slope, pairCount };
+};
+
+/** Estimates how far a line of text descends per unit of width. */
+const estimateSlope = frames => {
+  const [left, centre] = [fitMargin(frames, 0), fitMargin(frames, 0.5)];
+  const best = centre.pairCount > left.pairCount ? centre : left;
+  return best.pairCount >= MIN_ALIGNED_PAIR_COUNT ? best.slope : 0;
+};
+
+const toUprightBox = (frame, slope) => {
+  const centreX = frame.left + frame.width / 2;
+  const centreY = getCentreY(frame);
+  const x = centreX + centreY * slope;
+  return {
+    left: x - frame.width / 2,
+    right: x + frame.width / 2,
+    centreY: centreY - centreX * slope,
+    height: Math.max(
+      frame.height - frame.width * Math.abs(slope),
+      frame.height * MIN_HEIGHT_SHARE,
+    ),
+  };
+};
+
+// A frame's height depends on the ascenders and descenders in it, and its width on
+// the typeface. Their geometric mean is steadier than either.
+const estimateFontSize = (text, width, height) => {
+  const countMatches = pattern => text.match(pattern)?.length ?? 0;
+  const characterCount =
+    text.length -
+    countMatches(NARROW_CHARACTERS) * 0.45 +
+    countMatches(WIDE_CHARACTERS) * 0.3;
+  return Math.sqrt((height * 2 * width) / characterCount);
+};
+
+/**
+ * Gives each line a `box` without skew and a `fontSize`, both null when unknown.
+ * Text that runs along an edge is returned apart, in `edgeLines`. When a frame is
+ * missing or the whole photo is sideways, lines get no box and keep their order.
+ */
+export const measureLines = lines => {
+  const toUnmeasured = ({ text }) => ({ text, box: null, fontSize: null });
+  if (!lines.every(line => line.frame)) {
+    return { bodyLines: lines.map(toUnmeasured), edgeLines: [] };
+  }
+  const sidewaysLines = lines.filter(isSideways);
+  if (sidewaysLines.length > lines.length * 0.6) {
+    const bodyLines = lines.map(({ text, frame }) => ({
+      text,
+      box: null,
+      fontSize: estimateFontSize(text, frame.height, frame.width),
+    }));
+    return { bodyLines, edgeLines: [] };
+  }
+  const uprightLines = lines.filter(line => !isSideways(line));
+  const slope = estimateSlope(uprightLines.map(line => line.frame));
+  const bodyLines = uprightLines.map(({ text, frame }) => {
+    const box = toUprightBox(frame, slope);
+    return {
+      text,
+      box,
+      fontSize: estimateFontSize(text, frame.width, box.height),
+    };
+  });
+  return { bodyLines, edgeLines: sidewaysLines.map(toUnmeasured) };
+};
+
+export const getOverlap = (first, second) =>
+  Math.min(first.box.right, second.box.right) -
+  Math.max(first.box.left, second.box.left);
+
+const isSameRow = (first, second) =>
+  Math.abs(first.box.centreY - second.box.centreY) <
+    Math.max(first.box.height, second.box.height) * 0.55 &&
+  getOverlap(first, second) < Math.min(first.box.height, second.box.height);
+
+/** Groups lines into rows from the top down, each from left to right. */
+export const groupIntoRows = lines => {
+  if (!lines[0]?.box) {
+    return lines.map(line => [line]);
+  }
+  const rows = [];
+  for (const line of [...lines].sort(
+    (first, second) => first.box.centreY - second.box.centreY,
+  )) {
+    const row = rows.at(-1);
+    if (row?.slice(-NEIGHBOUR_COUNT).every(other => isSameRow(other, line))) {
+      row.push(line);
+    } else {
+      rows.push([line]);
+    }
+  }
+  return rows.map(row =>
+    row.sort((first, second) => first.box.left - second.box.left),
+  );
+};

@@ -1,0 +1,74 @@
+import { hasTag, readTerms } from './text/terms';
+import { groupValues } from './values';
+
+// Bounds the work of the extractors, which search within a sentence.
+const MAX_SENTENCE_LENGTH = 80;
+const SENTENCE_ENDS = ['.', '!', '?', ';', '•', '·', '|'];
+const CLAUSE_MARKS = [',', '(', ')', '-', '/'];
+
+const splitSentences = items => {
+  const sentences = [[]];
+  for (const item of items) {
+    const isEnd = SENTENCE_ENDS.includes(item.text);
+    if (isEnd || sentences.at(-1).length === MAX_SENTENCE_LENGTH) {
+      sentences.push([]);
+    }
+    if (!isEnd) {
+      sentences.at(-1).push(item);
+    }
+  }
+  return sentences.filter(sentence => sentence.length > 0);
+};
+
+const isInnerHyphen = (items, index) =>
+  items[index].text === '-' && items[index - 1]?.end === items[index].start;
+
+// A separator opens its clause, so that "or" and "then" remain visible there.
+const splitClauses = items => {
+  const clauses = [[]];
+  items.forEach((item, index) => {
+    const isSeparator =
+      (CLAUSE_MARKS.includes(item.text) && !isInnerHyphen(items, index)) ||
+      hasTag(item, ['and', 'or', 'clauseBreak']);
+    if (isSeparator && clauses.at(-1).some(({ kind }) => kind !== 'mark')) {
+      clauses.push([]);
+    }
+    clauses.at(-1).push(item);
+  });
+  return clauses;
+};
+
+/**
+ * Splits a paragraph into sentences `{items, clauses}`. An item is a term or a
+ * value, and a clause is a list of items.
+ */
+export const readSentences = (paragraph, languages, options) =>
+  splitSentences(
+    groupValues(readTerms(paragraph, languages), paragraph, options),
+  ).map(items => ({
+    items,
+    clauses: splitClauses(items),
+  }));
+
+/** Lists every value of `kind` with its sentence, its clause and its index there. */
+export const listValues = (sentences, kind) =>
+  sentences.flatMap(sentence =>
+    sentence.clauses.flatMap(clause =>
+      clause.flatMap((value, index) =>
+        value.kind === kind ? [{ value, index, clause, sentence }] : [],
+      ),
+    ),
+  );
+
+/** Finds the item with one of `tags` that is nearest before `index`, else after it. */
+export const findNearest = (items, index, tags) =>
+  items.slice(0, index).findLast(item => hasTag(item, tags)) ??
+  items.slice(index + 1).find(item => hasTag(item, tags));
+
+/** Returns the first of the `candidates` that have the highest `rank`. */
+export const pickBest = candidates =>
+  candidates.reduce(
+    (best, candidate) =>
+      candidate && (!best || candidate.rank > best.rank) ? candidate : best,
+    null,
+  );

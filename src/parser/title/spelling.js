@@ -1,0 +1,60 @@
+import { distance } from 'fastest-levenshtein';
+import { foldText } from '../../utils/text';
+import { readTerms } from '../text/terms';
+import { isUpperCase, LETTER } from '../text/tokenize';
+
+const WORD = new RegExp(`(^|[^${LETTER}'])([${LETTER}])`, 'g');
+const MISREAD_HYBRID_MARK = /\bF[Iil]$/;
+
+const capitalize = text => text.charAt(0).toUpperCase() + text.slice(1);
+
+const capitalizeWords = text =>
+  text
+    .toLowerCase()
+    .replace(
+      WORD,
+      (match, boundary, letter) => boundary + letter.toUpperCase(),
+    );
+
+/** Spells a crop's name as the catalogue does, or else in sentence case. */
+export const formatName = (name, crop, language) => {
+  const key = foldText(name);
+  const spellings = crop
+    ? [...crop.names[language], ...Object.values(crop.names).flat()]
+    : [];
+  const spelling =
+    spellings.find(other => foldText(other) === key) ??
+    // One wrong letter is corrected; a plural is kept.
+    spellings.find(
+      other =>
+        !key.startsWith(foldText(other)) &&
+        distance(foldText(other), key) === 1,
+    );
+  if (spelling) {
+    return spelling;
+  }
+  if (language === 'de') {
+    return isUpperCase(name) ? capitalizeWords(name) : capitalize(name);
+  }
+  return capitalize(name.toLowerCase());
+};
+
+/** Gives a variety or brand that is printed in capitals its usual case. */
+export const formatProperName = (text, languages) => {
+  const name = text
+    .replace(/^["']|["']$/g, '')
+    .replace(MISREAD_HYBRID_MARK, 'F1')
+    .trim();
+  if (!isUpperCase(name)) {
+    return name;
+  }
+  return capitalizeWords(name)
+    .split(' ')
+    .map((word, index) =>
+      index > 0 &&
+      readTerms(word, languages).every(term => term.tags.varietyParticle)
+        ? word.toLowerCase()
+        : word,
+    )
+    .join(' ');
+};
