@@ -8,7 +8,7 @@ info:
 
 x-limits:
   batchChangeCount: &batchChangeCount 500
-  pageRowCount: 2500
+  pageRowCount: 1000
   accountPacketCount: 20000
   accountPlanCount: 50000
   accountMediaByteCount: 10737418240

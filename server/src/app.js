@@ -1,0 +1,79 @@
+import compression from 'compression';
+import express from 'express';
+import OpenApiValidator from 'express-openapi-validator';
+import helmet from 'helmet';
+import pinoHttp from 'pino-http';
+import { CONTRACT_PATH } from './contract.js';
+import { LOG_SERIALIZERS } from './logger.js';
+import { createAuthenticator } from './middleware/authenticator.js';
+import { sendProblem } from './middleware/errors.js';
+import { Problem } from './problems.js';
+import { createAccountRouter } from './routes/accounts.js';
+import { createCodeRouter } from './routes/codes.js';
+import { createHealthRouter } from './routes/health.js';
+import { createMediaRouter } from './routes/media.js';
+import { createPageRouter } from './routes/pages.js';
+import { createRowRouter } from './routes/rows.js';
+import { createSessionRouter } from './routes/sessions.js';
+import { createSyncRouter } from './routes/sync.js';
+
+const ROW_PATHS = ['/packets', '/plans', '/settings'];
+const PRIVATE_PATHS = [...ROW_PATHS, '/account', '/media', '/sync'];
+
+const disableCaching = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
+const rejectUnknownPath = () => {
+  throw new Problem('not_found');
+};
+
+export const createApp = dependencies => {
+  const { config, limits, logger } = dependencies;
+  const app = express();
+  app.set('etag', false);
+  app.set('trust proxy', config.trustedProxyCount);
+
+  app.use(
+    pinoHttp({ logger, serializers: LOG_SERIALIZERS, wrapSerializers: false }),
+    helmet({
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    }),
+    compression(),
+    disableCaching,
+    createPageRouter(dependencies),
+  );
+
+  // Authentication comes first, so an anonymous client gets no large body parsed.
+  app.use(PRIVATE_PATHS, createAuthenticator(dependencies));
+  app.use('/auth', express.json({ limit: limits.authBodyByteCount }));
+  app.use(ROW_PATHS, express.json({ limit: limits.rowBodyByteCount }));
+  app.use('/sync', express.json({ limit: limits.batchBodyByteCount }));
+  app.use(
+    '/media',
+    express.raw({ type: 'image/jpeg', limit: limits.photoByteCount }),
+  );
+  app.use(
+    OpenApiValidator.middleware({
+      apiSpec: CONTRACT_PATH,
+      ajvFormats: { mode: 'full' },
+      validateRequests: { allErrors: true },
+      validateSecurity: false,
+      fileUploader: false,
+    }),
+  );
+
+  app.use(
+    createHealthRouter(dependencies),
+    createCodeRouter(dependencies),
+    createSessionRouter(dependencies),
+    createAccountRouter(dependencies),
+    createSyncRouter(dependencies),
+    createRowRouter(dependencies),
+    createMediaRouter(dependencies),
+    rejectUnknownPath,
+    sendProblem,
+  );
+  return app;
+};
