@@ -40,3 +40,11 @@ export const groupPlansByDate = plans => {
     .sort()
     .map(date => [date, plansByDate.get(date)]);
 };
+
+/** Returns 'overdue' or 'due' for such a plan, else its status. */
+export const getPlanState = (plan, today) => {
+  if (isOverdue(plan, today)) {
+    return 'overdue';
+  }
+  return isPlanned(plan) && plan.date === today ? 'due' : plan.status;
+};

@@ -1,5 +1,117 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import IconButton from '../../components/IconButton';
+import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import TabHeader from '../../components/TabHeader';
+import { useFormatters } from '../../context/FormattersProvider';
+import { useToday } from '../../context/TodayProvider';
+import { countSowings, getPlansInPeriod } from '../../planning/calendarRows';
+import { getEarlierDate, getLastPlanDate } from '../../planning/planDates';
+import {
+  selectAllPlans,
+  selectIsAwaitingFirstSync,
+  selectPacketCount,
+  selectSyncStatus,
+} from '../../store';
+import { getMonth, getYear, getYearMonth } from '../../utils/dates';
+import MonthView from './MonthView';
+import SeasonView from './SeasonView';
+import { useSharePlans } from './useSharePlans';
 
-const CalendarScreen = () => <Screen />;
+const VIEWS = ['month', 'season'];
+
+const selectIsLoading = state =>
+  selectPacketCount(state) === 0 &&
+  selectIsAwaitingFirstSync(state) &&
+  selectSyncStatus(state).isSyncing;
+
+/** The optional `date` parameter shows the month of that date. */
+const CalendarScreen = ({ route: { params } }) => {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const today = useToday();
+  const sharePlans = useSharePlans();
+  const plans = useSelector(selectAllPlans);
+  const isLoading = useSelector(selectIsLoading);
+  const [view, setView] = useState('month');
+  // While null, the month and the year follow today.
+  const [chosenYearMonth, setChosenYearMonth] = useState(null);
+  const [chosenYear, setChosenYear] = useState(null);
+  const yearMonth = chosenYearMonth ?? getYearMonth(today);
+  const year = chosenYear ?? getYear(today);
+  const isMonthView = view === 'month';
+
+  useEffect(() => {
+    if (params?.date) {
+      setView('month');
+      setChosenYearMonth(getYearMonth(params.date));
+    }
+  }, [params]);
+
+  const dateRange = useMemo(
+    () => ({
+      firstDate: plans.map(({ date }) => date).reduce(getEarlierDate, today),
+      lastDate: getLastPlanDate(today),
+    }),
+    [plans, today],
+  );
+  const sowings = t('calendar.sowingCount', {
+    count: countSowings(
+      getPlansInPeriod(plans, isMonthView ? yearMonth : String(year)),
+    ),
+  });
+  const month = formatMonth(getMonth(yearMonth));
+
+  return (
+    <Screen>
+      <TabHeader
+        title={t('common.tab.Calendar')}
+        subtitle={
+          isMonthView
+            ? t('calendar.sowingsInMonth', { sowings, month })
+            : t('calendar.sowingsInYear', { sowings, year })
+        }
+        actions={
+          plans.length > 0 && (
+            <IconButton
+              icon="share-outline"
+              label={t('calendar.share.action')}
+              onPress={sharePlans}
+            />
+          )
+        }
+      >
+        <SegmentedControl
+          variant="header"
+          label={t('calendar.view.label')}
+          options={VIEWS.map(value => ({
+            value,
+            label: t(`calendar.view.${value}`),
+          }))}
+          value={view}
+          onChange={setView}
+        />
+      </TabHeader>
+      {isLoading && <LoadingState message={t('calendar.loading')} />}
+      {!isLoading && isMonthView && (
+        <MonthView
+          yearMonth={yearMonth}
+          dateRange={dateRange}
+          onChange={setChosenYearMonth}
+        />
+      )}
+      {!isLoading && !isMonthView && (
+        <SeasonView
+          year={year}
+          dateRange={dateRange}
+          onChange={setChosenYear}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default CalendarScreen;

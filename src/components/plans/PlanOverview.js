@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isPlanned } from '../../planning/planDates';
+import { SPACING } from '../../theme';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import Card from '../Card';
+import MenuRow from '../MenuRow';
+import RowGroup from '../RowGroup';
+import SheetScrollView from '../SheetScrollView';
+import PacketSummary from './PacketSummary';
+import PlanDetails from './PlanDetails';
+import { usePlanBadges } from './usePlanBadges';
+
+/** The first page of an existing plan's sheet: what it is, and its actions. */
+const PlanOverview = ({
+  plan,
+  packet,
+  laterPlanCount,
+  onEdit,
+  onSkip,
+  onDelete,
+}) => {
+  const { t } = useTranslation();
+  const badges = usePlanBadges(plan, packet);
+  return (
+    <SheetScrollView>
+      <Card style={styles.card}>
+        <PacketSummary packet={packet}>
+          <PlanDetails
+            text={joinDetails([
+              t(`common.window.${plan.method}`),
+              plan.quantity,
+            ])}
+            badges={badges}
+          />
+          {laterPlanCount > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              {t('calendar.plan.series', { count: laterPlanCount })}
+            </AppText>
+          )}
+        </PacketSummary>
+      </Card>
+      {Boolean(plan.note) && <AppText>{plan.note}</AppText>}
+      <RowGroup>
+        <MenuRow
+          icon="calendar-outline"
+          label={t('calendar.plan.edit')}
+          onPress={onEdit}
+        />
+        {isPlanned(plan) && (
+          <MenuRow
+            icon="play-skip-forward-outline"
+            label={t('calendar.plan.skip')}
+            onPress={onSkip}
+          />
+        )}
+        <MenuRow
+          icon="trash-outline"
+          label={t('common.delete')}
+          isDestructive
+          onPress={onDelete}
+        />
+      </RowGroup>
+    </SheetScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: SPACING.gap },
+});
+
+export default PlanOverview;
