@@ -270,6 +270,10 @@ components:
       type: string
       format: date-time
       pattern: '^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$'
+    UtcTimestamp:
+      description: A Timestamp as the server returns it, in UTC with milliseconds.
+      type: string
+      format: date-time
     CalendarDate:
       type: string
       format: date
@@ -397,8 +401,8 @@ components:
           properties:
             id: { $ref: '#/components/schemas/Id' }
             userId: { $ref: '#/components/schemas/Id' }
-            createdAt: { $ref: '#/components/schemas/Timestamp' }
-            updatedAt: { $ref: '#/components/schemas/Timestamp' }
+            createdAt: { $ref: '#/components/schemas/UtcTimestamp' }
+            updatedAt: { $ref: '#/components/schemas/UtcTimestamp' }
 
     PlanFields:
       type: object
@@ -429,7 +433,7 @@ components:
           properties:
             id: { $ref: '#/components/schemas/Id' }
             userId: { $ref: '#/components/schemas/Id' }
-            updatedAt: { $ref: '#/components/schemas/Timestamp' }
+            updatedAt: { $ref: '#/components/schemas/UtcTimestamp' }
 
     SettingsFields:
       type: object
@@ -462,7 +466,7 @@ components:
           required: [userId, updatedAt]
           properties:
             userId: { $ref: '#/components/schemas/Id' }
-            updatedAt: { $ref: '#/components/schemas/Timestamp' }
+            updatedAt: { $ref: '#/components/schemas/UtcTimestamp' }
 
     Tombstone:
       type: object
@@ -487,7 +491,7 @@ components:
         tombstones:
           type: array
           items: { $ref: '#/components/schemas/Tombstone' }
-        cursor: { $ref: '#/components/schemas/Timestamp' }
+        cursor: { $ref: '#/components/schemas/UtcTimestamp' }
         hasMore: { type: boolean }
     Change:
       description: A packet or plan needs `id`. A put needs `row`, its PUT body.

@@ -21,10 +21,12 @@ const convertToProblem = error => {
   if (error instanceof Problem) {
     return error;
   }
-  if (error instanceof OpenApiValidator.error.BadRequest) {
-    return new Problem('validation_failed', {
-      fields: listFieldNames(error.errors),
-    });
+  const fields =
+    error instanceof OpenApiValidator.error.BadRequest
+      ? listFieldNames(error.errors)
+      : [];
+  if (fields.length > 0) {
+    return new Problem('validation_failed', { fields });
   }
   if (error.status === 413) {
     return new Problem('body_too_large', {
