@@ -6,7 +6,7 @@
 //   uploads  the photos that the server has not received
 const RECORD_PARTS = ['row', 'change', 'uploads'];
 
-const createTables = () => ({ row: {}, change: {}, uploads: {} });
+export const createTables = () => ({ row: {}, change: {}, uploads: {} });
 
 export const createEmptyAccount = userId => ({
   userId,
@@ -29,6 +29,15 @@ export const getRecord = (account, type, id) => {
 export const hasEditedFields = change =>
   change !== undefined && Object.keys(change.fieldUpdatedAt).length > 0;
 
+// A spread is slower on an object with thousands of keys.
+const copyTable = table => {
+  const copy = {};
+  for (const id in table) {
+    copy[id] = table[id];
+  }
+  return copy;
+};
+
 /**
  * Returns a copy-on-write view of `account`: `setRecord` copies a table on its
  * first write only, and `getAccount` returns the result so far. Immer is not
@@ -39,8 +48,8 @@ export const createAccountDraft = account => {
 
   const getWritableTable = (type, part) => {
     if (current[type][part] === account[type][part]) {
-      const tables = { ...current[type], [part]: { ...account[type][part] } };
-      current = { ...current, [type]: tables };
+      const table = copyTable(account[type][part]);
+      current = { ...current, [type]: { ...current[type], [part]: table } };
     }
     return current[type][part];
   };
@@ -75,7 +84,7 @@ export const collectChangedIds = (previousTables, nextTables, ids) => {
       continue;
     }
     let retainedCount = 0;
-    for (const id of Object.keys(next)) {
+    for (const id in next) {
       const previousValue = previous[id];
       if (previousValue !== next[id]) {
         ids.add(id);

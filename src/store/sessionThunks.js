@@ -6,8 +6,6 @@ import { selectIsOnline, selectPendingChangeCount } from './selectors';
 import { signedIn, signedOut } from './sessionSlice';
 import { removeDiscardedAccounts, removeUnusedData } from './startupThunks';
 
-const COMMON_REASONS = { 429: 'rateLimited' };
-
 const getFailureReason = (error, reasonByStatus) => {
   if (!(error instanceof ApiError)) {
     return 'unexpected';
@@ -15,7 +13,11 @@ const getFailureReason = (error, reasonByStatus) => {
   if (error.kind === 'timeout' || error.kind === 'network') {
     return 'unreachable';
   }
-  return { ...COMMON_REASONS, ...reasonByStatus }[error.status] ?? 'unexpected';
+  if (error.code === 'mail_unavailable') {
+    return 'mailUnavailable';
+  }
+  const reasons = { 429: 'rateLimited', ...reasonByStatus };
+  return reasons[error.status] ?? 'unexpected';
 };
 
 /** Wraps a thunk that needs the server, so that its errors carry a `reason`. */
@@ -39,7 +41,7 @@ const normalizeEmail = email => email.trim().toLowerCase();
 
 export const requestSignInCode = (email, language) =>
   withFailureReason(
-    { 422: 'invalidEmail', 503: 'mailUnavailable' },
+    { 422: 'invalidEmail' },
     (_dispatch, _getState, { client }) =>
       requestCode(client, normalizeEmail(email), language),
   );

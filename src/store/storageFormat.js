@@ -1,4 +1,4 @@
-import { createEmptyAccount, getRecord } from './accountState';
+import { createEmptyAccount, createTables, getRecord } from './accountState';
 import { ROW_TYPES } from './rowTypes';
 
 const FORMAT_VERSION = 1;
@@ -23,11 +23,6 @@ const removeKeys = async (storage, keys) => {
   }
 };
 
-const listAccountKeys = async (storage, userId) => {
-  const prefix = `${userId}:`;
-  return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
-};
-
 /** Returns `{session, preferences}`, or null on a new installation. */
 export const readDevice = async storage => {
   const value = await storage.getItem(DEVICE_KEY);
@@ -49,30 +44,42 @@ export const writeDevice = (storage, { session, preferences }) =>
     JSON.stringify({ version: FORMAT_VERSION, session, preferences }),
   );
 
+const parseTables = (entries, prefixLength) => {
+  const tables = createTables();
+  // Indexing avoids an iterator for each entry, which is slow without a JIT.
+  entries.forEach(entry => {
+    const { row, change, uploads } = JSON.parse(entry[1]);
+    const id = row?.id ?? entry[0].slice(prefixLength);
+    if (row) {
+      tables.row[id] = row;
+    }
+    if (change) {
+      tables.change[id] = change;
+    }
+    if (uploads) {
+      tables.uploads[id] = uploads;
+    }
+  });
+  return tables;
+};
+
 export const readAccount = async (storage, userId) => {
   const account = createEmptyAccount(userId);
-  const keys = await listAccountKeys(storage, userId);
-  const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
-  const positionKey = getPositionKey(userId);
-  const typeIndex = userId.length + 1;
+  const keys = await storage.getAllKeys();
   let hasLostValue = false;
-  for (const [key, value] of entries) {
-    if (value === null) {
-      hasLostValue = true;
-    } else if (key === positionKey) {
-      Object.assign(account, JSON.parse(value));
-    } else {
-      const separatorIndex = key.indexOf(':', typeIndex);
-      const tables = account[key.slice(typeIndex, separatorIndex)];
-      const id = key.slice(separatorIndex + 1);
-      const record = JSON.parse(value);
-      for (const part in record) {
-        tables[part][id] = record[part];
-      }
+  for (const type of ROW_TYPES) {
+    const prefix = getRecordKey(userId, type, '');
+    const recordKeys = keys.filter(key => key.startsWith(prefix));
+    if (recordKeys.length > 0) {
+      const entries = await storage.multiGet(recordKeys);
+      const storedEntries = entries.filter(entry => entry[1] !== null);
+      hasLostValue ||= storedEntries.length < entries.length;
+      account[type] = parseTables(storedEntries, prefix.length);
     }
   }
+  const position = JSON.parse(await storage.getItem(getPositionKey(userId)));
   // iOS lists a key whose value file is gone. A full pull restores the row.
-  return hasLostValue ? { ...account, cursor: null } : account;
+  return { ...account, ...position, ...(hasLostValue && { cursor: null }) };
 };
 
 /**
@@ -115,5 +122,9 @@ export const writePosition = (storage, { userId, cursor, lastSyncedAt }) =>
 export const removeAccountKeys = async (storage, userId) => {
   // Without its cursor, a partly removed account is restored by a full pull.
   await storage.removeItem(getPositionKey(userId));
-  await removeKeys(storage, await listAccountKeys(storage, userId));
+  const keys = await storage.getAllKeys();
+  await removeKeys(
+    storage,
+    keys.filter(key => key.startsWith(`${userId}:`)),
+  );
 };

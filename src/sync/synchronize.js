@@ -48,6 +48,7 @@ export const createSynchronizer = context => {
     if (!selectStoredSettings(store.getState())) {
       store.dispatch(createMissingSettings());
       await push(false);
+      await pullChanges(context);
     }
     return null;
   };

@@ -1,8 +1,6 @@
 import { putPhoto } from '../api/media';
 import { uploadFailed, uploadRemoved } from '../store/accountReducer';
-import { hasEditedFields } from '../store/accountState';
 import { isUploadFailed } from '../store/pendingUploads';
-import { PHOTO_FIELD_BY_SIDE } from '../store/photoNames';
 import {
   selectCanReachServer,
   selectUploadsByPacketId,
@@ -11,22 +9,14 @@ import { createSerialRunner } from './serialRunner';
 
 const FIRST_BACKOFF_MS = 2000;
 
-// The server deletes a photo with its packet, so it must know the key first.
-const isPhotoKeyConfirmed = change =>
-  change === undefined ||
-  (hasEditedFields(change) &&
-    !change.rejection &&
-    Object.values(PHOTO_FIELD_BY_SIDE).every(
-      fieldName => !change.fieldUpdatedAt[fieldName],
-    ));
-
+// The server deletes a photo with its packet, so the packet is confirmed first.
 const findNextUpload = state =>
   Object.values(selectUploadsByPacketId(state))
     .flat()
     .find(
       upload =>
         !isUploadFailed(upload) &&
-        isPhotoKeyConfirmed(state.account.packet.change[upload.packetId]),
+        !state.account.packet.change[upload.packetId],
     );
 
 /** Uploads pending photos one at a time. A failure pauses the whole queue. */
