@@ -1,1 +1,35 @@
-export default {};
+export default {
+  subtitle_one: '{{count}} Tütchen aus deinem Vorrat zu säen',
+  subtitle_other: '{{count}} Tütchen aus deinem Vorrat zu säen',
+  emptySubtitle: 'Was du aus deinem Vorrat säen kannst',
+  returnToCurrent: 'Zurück zu diesem Monat',
+  section: {
+    indoor: 'Drinnen säen',
+    outdoor: 'Draußen säen',
+  },
+  planIt: 'Planen',
+  planLabel: 'Planen: {{title}}, {{method}}',
+  lastMonth: 'Letzter Aussaatmonat',
+  until: 'Bis {{month}}',
+  allYear: 'Ganzjährig',
+  planned: {
+    sameMethod: 'Geplant für {{date}}',
+    indoor: 'Drinnen geplant für {{date}}',
+    outdoor: 'Draußen geplant für {{date}}',
+  },
+  sown: {
+    sameMethod: 'Gesät am {{date}}',
+    indoor: 'Drinnen gesät am {{date}}',
+    outdoor: 'Draußen gesät am {{date}}',
+  },
+  empty: {
+    title: 'Diesen Monat ist nichts aus deinem Vorrat zu säen',
+    otherMonthTitle: 'Im {{month}} ist nichts aus deinem Vorrat zu säen',
+    next: 'Als Nächstes im {{month}}: {{names}}.',
+    showNext: '{{month}} ansehen',
+    noStock: 'Füge ein Tütchen hinzu, und seine Aussaatmonate erscheinen hier.',
+    noMonths:
+      'Noch keines deiner vorrätigen Tütchen hat Aussaatmonate. Öffne eines in deiner Sammlung und trage sie ein.',
+    openLibrary: 'Sammlung öffnen',
+  },
+};
