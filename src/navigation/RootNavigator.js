@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { PlanSheetProvider } from '../context/PlanSheetProvider';
 import { useStoreNotices } from '../hooks/useStoreNotices';
+import ReminderScheduler from '../reminders/ReminderScheduler';
 import LoadFailedScreen from '../screens/Startup/LoadFailedScreen';
 import LoadingScreen from '../screens/Startup/LoadingScreen';
 import { selectSessionStatus } from '../store';
@@ -27,7 +29,10 @@ const RootNavigator = () => {
 
   return (
     <NavigationContainer theme={theme}>
-      <Content />
+      <PlanSheetProvider>
+        <Content />
+        <ReminderScheduler />
+      </PlanSheetProvider>
     </NavigationContainer>
   );
 };
