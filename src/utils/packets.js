@@ -54,3 +54,11 @@ export const getDuplicateKey = packet =>
     .replace(/['’‘"“”„]/g, '')
     .replace(/[\s-]+/g, ' ')
     .trim();
+
+export const PACKET_SIDES = ['front', 'back'];
+
+/** Lists the packet's stored photos as `{side, key}`. */
+export const getPacketPhotos = packet =>
+  PACKET_SIDES.map(side => ({ side, key: packet[`${side}PhotoKey`] })).filter(
+    ({ key }) => key,
+  );

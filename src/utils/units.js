@@ -81,7 +81,7 @@ export const formatNumber = (value, decimalSeparator = '.') =>
   String(value).replace('.', decimalSeparator);
 
 /** Formats a length without its unit. A non-zero length never shows as zero. */
-export const formatLengthValue = (lengthMm, units, decimalSeparator) => {
+const formatLengthValue = (lengthMm, units, decimalSeparator) => {
   const value = fromMillimetres(lengthMm, getLengthUnit(units));
   return formatNumber(roundTo(value, 1) || roundTo(value, 2), decimalSeparator);
 };
@@ -102,6 +102,14 @@ export const formatLength = (lengthMm, units, decimalSeparator) => {
   return units === 'imperial' && inches > 0 && roundTo(inches, 1) < 1
     ? `${text} (${formatNearestFraction(inches)})`
     : text;
+};
+
+/** Formats a length for an input: a fraction when that is exact to the mm. */
+export const formatLengthInput = (lengthMm, units, decimalSeparator) => {
+  const fraction = formatNearestFraction(fromMillimetres(lengthMm, 'in'));
+  return units === 'imperial' && parseLength(fraction, units) === lengthMm
+    ? fraction
+    : formatLengthValue(lengthMm, units, decimalSeparator);
 };
 
 export const formatTemperatureValue = (celsius, units, decimalSeparator) =>
