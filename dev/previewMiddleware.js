@@ -21,19 +21,18 @@ const OCR_DIRECTORIES = [
 ];
 
 /** Serves everything under /preview: the pages, sample photos and OCR files. */
-const createPreviewMiddleware = () =>
-  express()
-    .get('/preview', (request, response) =>
-      response.sendFile('frame.html', { root: PAGE_DIRECTORY }),
-    )
-    .get('/preview/samples', (request, response) =>
-      response.json(fs.readdirSync(SAMPLE_PHOTO_DIRECTORY)),
-    )
-    .use('/preview/samples', express.static(SAMPLE_PHOTO_DIRECTORY))
-    .use(
-      '/preview/ocr',
-      OCR_DIRECTORIES.map(directory => express.static(directory)),
-    )
-    .use('/preview', express.static(PAGE_DIRECTORY, { extensions: ['html'] }));
+const previewMiddleware = express()
+  .get('/preview', (request, response) =>
+    response.sendFile('frame.html', { root: PAGE_DIRECTORY }),
+  )
+  .get('/preview/samples', (request, response) =>
+    response.json(fs.readdirSync(SAMPLE_PHOTO_DIRECTORY)),
+  )
+  .use('/preview/samples', express.static(SAMPLE_PHOTO_DIRECTORY))
+  .use(
+    '/preview/ocr',
+    OCR_DIRECTORIES.map(directory => express.static(directory)),
+  )
+  .use('/preview', express.static(PAGE_DIRECTORY, { extensions: ['html'] }));
 
-module.exports = { createPreviewMiddleware, SAMPLE_PHOTO_DIRECTORY };
+module.exports = { previewMiddleware, SAMPLE_PHOTO_DIRECTORY };

@@ -104,7 +104,6 @@ if (await waitForResponse(PORT, '/health')) {
     cwd: PROJECT_DIRECTORY,
     env: {
       ...EXPO_ENVIRONMENT,
-      EXPO_OVERRIDE_METRO_CONFIG: 'dev/metro.config.js',
       EXPO_PUBLIC_API_URL: apiUrl,
     },
   });

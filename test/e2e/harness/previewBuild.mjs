@@ -10,7 +10,7 @@ import {
   EXPO_ENVIRONMENT,
   PROJECT_DIRECTORY,
 } from '../../../dev/expoCli.js';
-import { createPreviewMiddleware } from '../../../dev/previewMiddleware.js';
+import { previewMiddleware } from '../../../dev/previewMiddleware.js';
 
 /** Writes a minified production bundle of dev/index.js, and its assets. */
 export const buildPreview = outputDirectory =>
@@ -44,7 +44,7 @@ export const startProductionPreview = async () => {
       response.sendFile('index.js', { root: outputDirectory }),
     )
     .use(express.static(outputDirectory))
-    .use(createPreviewMiddleware())
+    .use(previewMiddleware)
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
