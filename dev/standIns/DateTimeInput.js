@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 const DateTimeInput = ({
   mode,
@@ -12,6 +12,12 @@ const DateTimeInput = ({
   // A half-typed or out-of-range value stays here: a phone's picker cannot
   // produce one, so onChange never receives one.
   const [invalidValue, setInvalidValue] = useState(null);
+
+  // Like the inline iOS picker, it reports the value that it opens on.
+  const reportValue = useEffectEvent(() => onChange(value));
+  useEffect(() => {
+    reportValue();
+  }, []);
 
   const handleChange = ({ target }) => {
     setInvalidValue(target.validity.valid ? null : target.value);

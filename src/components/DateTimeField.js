@@ -56,7 +56,7 @@ const DateTimeField = ({
           value={value ?? initialValue ?? today}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
-          onChange={onChange}
+          onChange={picked => picked !== value && onChange(picked)}
           onClose={() => setIsOpen(false)}
         />
       )}
