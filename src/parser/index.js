@@ -15,6 +15,7 @@ import { extractTitle } from './title';
 const MAX_SHORT_TEXT_LENGTH = 80;
 const MAX_RAW_TEXT_LENGTH = 10000;
 const MONTH_DAY = /^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g;
 const DEFAULT_FIRST_FROST_MONTH = { northern: 10, southern: 4 };
 
 const truncateText = (text, maxLength) =>
@@ -38,16 +39,13 @@ const getCalendarOptions = frostDates => {
   return { isSouthern, firstFrostMonth };
 };
 
-// A variety such as "May Queen" or "de 18 jours" must not be read as an instruction.
-const createVarietyRemover = variety => {
-  if (!variety?.includes(' ')) {
-    return text => text;
-  }
-  const pattern = new RegExp(
-    variety.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'),
-    'gi',
-  );
-  return text => text.replace(pattern, '').trim();
+// A name such as "May Queen" or "de 18 jours" must not be read as an instruction.
+const createNameRemover = ({ variety, brand }) => {
+  const patterns = [variety, brand]
+    .filter(name => name?.includes(' '))
+    .map(name => new RegExp(name.replace(REGEXP_SYNTAX, '\\$&'), 'gi'));
+  return text =>
+    patterns.reduce((rest, pattern) => rest.replace(pattern, ''), text).trim();
 };
 
 /**
@@ -70,10 +68,10 @@ export const parsePacket = ({
   const rawText = [front, back].map(getSideText).join('\n\n');
   const languages = rankLanguages(rawText);
   const title = extractTitle(front.rows.flat(), back.rows.flat(), languages);
-  const removeVariety = createVarietyRemover(title.variety);
+  const removeNames = createNameRemover(title);
   const calendarOptions = getCalendarOptions(frostDates);
   const sentences = [front, back]
-    .flatMap(side => readParagraphs(side, languages, removeVariety))
+    .flatMap(side => readParagraphs(side, languages, removeNames))
     .flatMap(paragraph => readSentences(paragraph, languages, calendarOptions));
 
   return {

@@ -9,7 +9,7 @@ import { readPeriod } from './values/periods';
 
 const MAX_TEXT_LENGTH = 200;
 const PUNCTUATION = ['.', ':', '(', ')'];
-const LIST_SEPARATORS = [',', ';', '/', '|'];
+const LIST_SEPARATORS = [',', ';', '/', '|', '+'];
 const PERIOD_FILLERS = [
   'and',
   'or',

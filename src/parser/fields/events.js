@@ -101,14 +101,20 @@ const findActivity = (clauses, index, context) => {
     return activity;
   }
   const items = clauses.flat();
-  if (containsTag(items, ['indoor', 'outdoor'])) {
-    return context.isHeading ? (context.activity ?? 'sow') : 'sow';
-  }
-  const maxCount = context.isHeading ? MAX_UNKNOWN_WORD_COUNT : 0;
-  return countUnknownWords(items) <= maxCount &&
-    (context.isHeading || opensAlternative(clause))
-    ? context.activity
-    : null;
+  const { kind, isSeason } = clause[timeIndex];
+  // Seasons and frost also turn up in prose that has nothing to do with the heading.
+  const maxCount =
+    context.isHeading && kind === 'period' && !isSeason
+      ? MAX_UNKNOWN_WORD_COUNT
+      : 0;
+  const continuesContext =
+    countUnknownWords(items) <= maxCount &&
+    (context.isHeading || opensAlternative(clause));
+  const contextActivity = continuesContext ? context.activity : null;
+  return (
+    contextActivity ??
+    (containsTag(items, ['indoor', 'outdoor']) ? 'sow' : null)
+  );
 };
 
 // A clause without a time may give the method of its neighbour: "in May, outdoors".
@@ -141,9 +147,14 @@ const findMethods = (clauses, index, usedClauses) => {
   if (earlierMethod && earlierMethod !== 'container') {
     return [earlierMethod];
   }
+  const hasOwnVerb =
+    listActivityItems([...earlier.flat(), ...clause]).length > 0;
   const later = listQualifiers(
     clauses.slice(index + 1),
-    other => listActivityItems(other).length === 0 && !opensNextStep(other),
+    other =>
+      !opensNextStep(other) &&
+      (listActivityItems(other).length === 0 ||
+        (!hasOwnVerb && isAboutSowing(other) && !opensAlternative(other))),
   );
   later.forEach(other => usedClauses.add(other));
   const laterMethods = later
@@ -207,8 +218,20 @@ const getNextContext = ({ items }, context, events) => {
   if (isHeading && (activity || getMethod(items))) {
     return { isHeading, activity, method: getMethod(items) };
   }
-  return events.length > 0 || activity
-    ? { activity: events.at(-1)?.activity ?? activity }
+  if (!activity && context.isHeading && events.length > 0) {
+    return context;
+  }
+  if (events.length > 0 || activity) {
+    return {
+      activity: events.at(-1)?.activity ?? activity,
+      method:
+        activity === context.activity && events.length === 0
+          ? context.method
+          : null,
+    };
+  }
+  return countUnknownWords(items) > MAX_UNKNOWN_WORD_COUNT
+    ? { method: context.method }
     : context;
 };
 

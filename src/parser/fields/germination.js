@@ -104,7 +104,16 @@ const toDurationCandidate = mention => {
   const isInterval =
     containsTag(clause.slice(Math.max(index - 2, 0), index), ['every']) ||
     clause[index + 1]?.tags.every;
-  if (isInterval || value.maxDays < 1 || value.maxDays > MAX_DAY_COUNT) {
+  const isPretreatment = containsTag(
+    sentence.items.slice(0, sentence.items.indexOf(value)).slice(-4),
+    ['otherActivity'],
+  );
+  if (
+    isInterval ||
+    isPretreatment ||
+    value.maxDays < 1 ||
+    value.maxDays > MAX_DAY_COUNT
+  ) {
     return null;
   }
   const ownTopic = findNearest(clause, index, DURATION_TOPICS);

@@ -51,7 +51,8 @@ export const de = {
     week: 'woche[n], wo',
     month: 'monat[e|en]',
     weight: 'g, gr, gramm, mg, kg',
-    seed: 'korn, körner, samen, pillen, stück, stk, samenkörner',
+    // "Kom" is how "Korn" is often recognized.
+    seed: `korn, körner, samen, pillen, stück, stk, samenkörner, kom`,
   },
   types: {
     vegetable: 'gemüse[samen]',
@@ -113,10 +114,8 @@ export const de = {
       zwischen [den] pflanzen, von pflanze zu pflanze, in reihe, (pro|je) pflanze`,
     seedSpacing:
       '(korn|saat|aussaat|samen)abstand, zwischen [den] (samen|körnern)',
-    spacing:
-      'abstand, abstände[n], entfernung, auseinander, alle, standweite, platz',
-    eachWay:
-      'in (alle|beide) richtungen, allseitig, (nach|zu) allen seiten, im quadrat',
+    spacing: `abstand, abstände[n], entfernung, auseinander, alle, standweite, platz, in und zwischen den reihen`,
+    eachWay: `in (alle|beide) richtungen, allseitig, (nach|zu) allen seiten, im quadrat, in und zwischen den reihen`,
     size: `hoch, hohe[n|r], [wuchs|pflanzen]höhe, lang[e|en], länge, breit[e], groß[e|en],
       größe, durchmesser, früchte, hülsen, stiele, wuchsbreite`,
     condition: 'sobald, wenn, falls',
@@ -145,6 +144,7 @@ export const de = {
     sinceSowing: 'nach [der|dem] (aussaat|saat)',
     noun: 'früchte, hülsen, stiele',
     postfix: 'tief, auseinander, hoch, lang, breit',
+    coverage: `reicht [für], ausreichend für, lfd, laufende`,
     abbreviation: 'ca, min[d], max, [keim]temp, bzw, u, anf, opt, exp, mhd',
     company:
       'saat[en|gut|zucht], samen[haus|zucht|bau], sämereien, gmbh, kg, ag',
@@ -158,6 +158,6 @@ export const de = {
     varietyParticle: 'von, der, aus, vom, de, di',
     common: `ist, sind, wird, werden, sie, kann, können, auf, an, am, mit, ins, zu, auch,
       sich, bei, feucht, (die|den|der|junge|jungen) pflanzen, sämlinge, reichen, fall,
-      jungpflanzen, erfolgt, dünn, reicht`,
+      jungpflanzen, erfolgt, dünn`,
   },
 };

@@ -101,8 +101,8 @@ export const fr = {
       entre [les] poquets`,
     seedSpacing: 'entre [les|chaque] (graine|graines), distance de semis',
     spacing: `espac(e|er|ez|ement|és|ées|ant), distan(ce|ces|t|ts|tes), tous les,
-      écart[ement|és|ées], intervalle, les un(s|es) des autres`,
-    eachWay: '(en|dans) (tous|tout) [les] sens, en carré, de tous côtés',
+      écart[ement|és|ées], intervalle, les un(s|es) des autres, entre [les] (plants|pieds) et [les] (rangs|lignes)`,
+    eachWay: `(en|dans) (tous|tout) [les] sens, en carré, de tous côtés, entre [les] (plants|pieds) et [les] (rangs|lignes)`,
     size: `haut[e|es|s|eur], long[ue|ues|s|ueur], large[ur], diamètre, taille, tiges,
       attei(nt|gnent|ndre), fruits, gousses, racines`,
     condition: 'quand, lorsqu[e], dès qu[e], si, au stade, une fois',
@@ -126,6 +126,7 @@ export const fr = {
     sinceSowing: 'après [le] semis',
     noun: 'tiges, fruits, gousses, racines',
     postfix: 'min[i|imum], max[i|imum], au moins, les un(s|es) des autres',
+    coverage: `suffisant pour, permet de semer, linéaire[s], de (ligne|rang)`,
     abbreviation: 'env, min, max, temp, prof, exp',
     company:
       'graine[s], semence[s], graineterie, grainier[s], ferme de, sa[s|rl], fils',

@@ -1,6 +1,6 @@
 import { containsTag, hasTag } from '../text/terms';
 import { isCapitalized, isUpperCase, LETTER } from '../text/tokenize';
-import { isValueTerm, TOPIC_TAGS } from './roles';
+import { isQuantityUnit, isValueTerm, TOPIC_TAGS } from './roles';
 
 const HYPHENATED_END = new RegExp(`[${LETTER}]-$`);
 const BULLET = /^[•·*+>■●-] /;
@@ -25,6 +25,7 @@ const LEADING_TAGS = [
   'lastFrost',
   'firstFrost',
 ];
+const DATE_LABEL_TAGS = ['bestBefore', 'packedFor', 'packed'];
 const TRAILING_TAGS = [
   'rangeTo',
   'and',
@@ -33,6 +34,7 @@ const TRAILING_TAGS = [
   'after',
   'frost',
   'eachWay',
+  'postfix',
 ];
 
 const startsWithLabel = ({ terms }) => {
@@ -51,29 +53,43 @@ const endsWithValue = ({ terms }) =>
   isValueTerm(terms.at(-1)) ||
   Boolean(terms.at(-1).tags.unit && terms.at(-2)?.kind === 'number');
 
-// Where capitals do not mark a new sentence, only the words themselves can.
+const isFunctionWord = term => hasTag(term, [...LEADING_TAGS, 'common']);
+
+// German nouns and text in capitals start with a capital in mid-sentence.
 const continuesProse = (previous, line) => {
   const [first] = line.terms;
   if (first.kind === 'word' && !isCapitalized(first.raw)) {
     return true;
   }
-  const isOpenSentence =
-    previous.terms.length >= MIN_PROSE_TERM_COUNT &&
-    !previous.isLabelled &&
-    !endsWithValue(previous);
-  if (
-    isUpperCase(line.text) &&
-    (hasTag(first, TRAILING_TAGS) || first.tags.postfix)
-  ) {
-    return !first.tags.or && !startsWithLabel(line);
+  if (isUpperCase(line.text)) {
+    if (hasTag(first, TRAILING_TAGS)) {
+      return !startsWithLabel(line);
+    }
+  } else if (isFunctionWord(first)) {
+    return false;
+  }
+  if (previous.isLabelled || endsWithValue(previous)) {
+    return false;
+  }
+  const lead = line.terms.slice(0, 3);
+  if (previous.terms.at(-1).tags.common) {
+    return !startsWithLabel(line);
   }
   return (
-    isOpenSentence &&
+    previous.terms.length >= MIN_PROSE_TERM_COUNT &&
     line.role === 'value' &&
-    !containsTag(line.terms.slice(0, 3), ['indoor', 'outdoor']) &&
-    !line.terms
-      .slice(0, 3)
-      .some(({ tags }) => tags.unit === 'seed' || tags.unit === 'weight')
+    !containsTag(lead, ['indoor', 'outdoor']) &&
+    !lead.some(isQuantityUnit)
+  );
+};
+
+const continuesAfterDot = (previous, line) => {
+  const [word, first] = [previous.terms.at(-2), line.terms[0]];
+  return (
+    Boolean(word && hasTag(word, ['abbreviation', 'month'])) &&
+    (first.kind === 'number'
+      ? !word.tags.month && !word.tags.unit
+      : !isCapitalized(first.raw) || hasTag(first, TRAILING_TAGS))
   );
 };
 
@@ -86,8 +102,7 @@ const continuesLine = (previous, line) => {
     return true;
   }
   if (CLOSED_END.test(previous.text)) {
-    // The sentence splitter decides whether this dot ends an abbreviation.
-    return hasTag(previous.terms.at(-2) ?? last, ['abbreviation', 'month']);
+    return continuesAfterDot(previous, line);
   }
   if (
     startsWithLabel(line) &&
@@ -98,6 +113,7 @@ const continuesLine = (previous, line) => {
   return (
     OPEN_END.test(previous.text) ||
     first.text === '(' ||
+    (hasTag(last, DATE_LABEL_TAGS) && line.role === 'value') ||
     (last.kind === 'number' &&
       Boolean(first.tags.unit || first.tags.rangeTo)) ||
     (hasTag(last, LEADING_TAGS) && !endsWithValue(previous)) ||
@@ -107,6 +123,7 @@ const continuesLine = (previous, line) => {
 
 const isBrokenWord = (previous, line) =>
   HYPHENATED_END.test(previous.text) &&
+  !previous.terms.at(-2)?.tags.periodPart &&
   line.terms[0].kind === 'word' &&
   !isValueTerm(line.terms[0]);
 

@@ -1,4 +1,4 @@
-import { containsTag, hasTag, readTerms } from '../text/terms';
+import { containsTag, hasTag, isUnknownWord, readTerms } from '../text/terms';
 
 const MAX_LABEL_WORD_COUNT = 6;
 const ROMAN_NUMERAL = /^[IVX]+$/;
@@ -37,21 +37,27 @@ export const isValueTerm = term =>
   hasTag(term, ['month', 'season', 'frost', 'allYear', 'iceSaints']) ||
   ROMAN_NUMERAL.test(term.raw.replace(/[lH]/g, 'I'));
 
+export const isQuantityUnit = ({ tags }) =>
+  tags.unit === 'seed' || tags.unit === 'weight';
+
 // A label may be repeated in several languages, with slashes between them.
 const isShort = text =>
   text
     .split('/')
     .every(part => part.trim().split(' ').length <= MAX_LABEL_WORD_COUNT);
 
-const isSentence = (text, terms) =>
-  /[.!]$/.test(text) && terms.length > 3 && !terms.at(-2).tags.abbreviation;
+const isProse = (text, terms) =>
+  terms.slice(0, -1).some(term => term.text === '.') ||
+  (/[.!]$/.test(text) && terms.length > 3 && !terms.at(-2).tags.abbreviation) ||
+  hasTag(terms.at(-1), ['and', 'or', 'periodPart']) ||
+  (!text.includes('/') && terms.filter(isUnknownWord).length > 2);
 
 const getRole = (text, terms) => {
   const valueIndex = terms.findIndex(isValueTerm);
   if (valueIndex < 0) {
     return containsTag(terms, LABEL_TAGS) &&
       isShort(text) &&
-      !isSentence(text, terms)
+      !isProse(text, terms)
       ? 'label'
       : 'text';
   }

@@ -1,5 +1,5 @@
 import { getOverlap, NEIGHBOUR_COUNT } from './geometry';
-import { labelValue } from './roles';
+import { isQuantityUnit, labelValue } from './roles';
 
 const findAlignedCell = (row, cell) =>
   row?.slice(0, NEIGHBOUR_COUNT).find(other => getOverlap(other, cell) > 0);
@@ -99,7 +99,7 @@ export const zipLabelRuns = lines => {
 const isBareValue = line =>
   line?.role === 'value' &&
   line.terms.length <= 6 &&
-  !line.terms.some(({ tags }) => ['weight', 'seed'].includes(tags.unit));
+  !line.terms.some(isQuantityUnit);
 
 /** Pairs values with captions below them, as under pictograms: value, label, ... */
 export const labelCaptionedValues = lines => {

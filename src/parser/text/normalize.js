@@ -36,6 +36,15 @@ const MISREAD_CENTIMETRES = /(\d ?)(?:crn|em|om|cni)\b/g;
 const MISREAD_DEGREE_SIGN = /(\d ?)["*'?o](?= ?[CF]\b)/g;
 const LOST_SPACE_BEFORE_CAPITAL = /([a-zà-ÿ]{2})(?=[A-Z][a-zà-ÿ]{2})/g;
 
+const LOST_SPACE_BEFORE_CROSS = /(m|in|ft)x(?=\d)/g;
+const LOST_SLASH_IN_DATE = /\b(0[1-9]|1[0-2])[17]?(20[2-4]\d)\b/g;
+// Strokes read as digits: "V11", "1X", "111-V".
+const MISREAD_ROMAN_NUMERAL =
+  /\b(?:[VX][1l|]{1,3}|[1l|][VX]|(?:11|[1Il]{3})(?= ?- ?[IVX]))(?![\w.,])/g;
+
+const ZERO_IN_WORD = /(^|[^\d.,])0(?=[A-Za-z]{2}|[wW]\b)/g;
+const ONE_IN_WORD = /([A-Za-z]{2})1(?=[a-z]{3})/g;
+
 const repairDigits = (match, boundary, run) =>
   /\d/.test(run)
     ? boundary + run.replace(/[lI|OoS]/g, letter => DIGIT_BY_LETTER[letter])
@@ -44,9 +53,14 @@ const repairDigits = (match, boundary, run) =>
 /** Undoes the errors that text recognition makes in numbers, units and spaces. */
 export const repairRecognitionErrors = text =>
   text
+    .replace(ZERO_IN_WORD, '$1o')
+    .replace(ONE_IN_WORD, '$1l')
     .replace(MISREAD_DEGREE_SIGN, '$1°')
-    .replace(MISREAD_CENTIMETRES, '$1cm')
+    .replace(LOST_SPACE_BEFORE_CROSS, '$1 x ')
+    .replace(LOST_SLASH_IN_DATE, '$1/$2')
+    .replace(MISREAD_ROMAN_NUMERAL, numeral => numeral.replace(/[1l|]/g, 'I'))
     .replace(DIGIT_LIKE_RUN, repairDigits)
+    .replace(MISREAD_CENTIMETRES, '$1cm')
     .replace(LONE_ONE_BEFORE_UNIT, (match, boundary) => `${boundary}1`)
     .replace(MISSING_LEADING_ZERO, (match, boundary) => `${boundary}0.`)
     .replace(SPLIT_DECIMAL, '0$1')

@@ -5,7 +5,8 @@ import { isCapitalized, isUpperCase, tokenize } from './tokenize';
 
 const NO_TAGS = Object.freeze({});
 const MAX_MONTH_ABBREVIATION_LENGTH = 4;
-const MIN_FOREIGN_WORD_LENGTH = 5;
+const MIN_VOTE_COUNT = 3;
+const PACKET_LANGUAGE_VOTE = 0.6;
 
 const TAGS_BY_MARK = new Map([
   ['-', { rangeTo: true }],
@@ -13,7 +14,7 @@ const TAGS_BY_MARK = new Map([
   ['→', { rangeTo: true }],
   ['…', { rangeTo: true }],
   ['≥', { minimum: true }],
-  ['+', { and: true }],
+  ['+', { minimum: true, postfix: true }],
   ['~', { approximately: true }],
   ['±', { approximately: true }],
   ['°', { unit: 'degree' }],
@@ -41,21 +42,25 @@ const sortByVotes = (languages, votes) =>
 export const rankLanguages = text =>
   sortByVotes(Object.keys(LANGUAGES), countVotes(tokenize(text)));
 
+// A word or two of another language is likely a coincidence: English "large" is a
+// French keyword.
+const listPresentLanguages = (languages, votes, packetLanguage) =>
+  languages.filter(
+    language =>
+      language === packetLanguage ||
+      votes.get(language) >=
+        Math.min(
+          (votes.get(languages[0]) - PACKET_LANGUAGE_VOTE) / 3,
+          MIN_VOTE_COUNT,
+        ),
+  );
+
 // The likeliest language that knows a word decides its meaning: "lente" is a
-// season in Dutch and an adjective in French. A short word of another language is
-// likely a coincidence, unless it is a month or a unit after a number.
-const matchInLanguages = (tokens, index, languages, packetLanguage) => {
+// season in Dutch and an adjective in French.
+const matchInLanguages = (tokens, index, languages) => {
   for (const language of languages) {
     const match = matchPhrase(tokens, index, language);
-    const isTrusted =
-      match &&
-      (language === languages[0] ||
-        language === packetLanguage ||
-        match.tags.month ||
-        (match.tags.unit && tokens[index - 1]?.kind !== 'word') ||
-        tokens[match.endIndex - 1].end - tokens[index].start >=
-          MIN_FOREIGN_WORD_LENGTH);
-    if (isTrusted) {
+    if (match) {
       return match;
     }
   }
@@ -85,14 +90,21 @@ const isAbbreviationDot = (term, previous, next) =>
  */
 export const readTerms = (text, packetLanguages = Object.keys(LANGUAGES)) => {
   const tokens = correctSpelling(tokenize(text));
-  const languages = sortByVotes(packetLanguages, countVotes(tokens));
+  const votes = countVotes(tokens);
+  const [packetLanguage] = packetLanguages;
+  votes.set(packetLanguage, votes.get(packetLanguage) + PACKET_LANGUAGE_VOTE);
+  const languages = listPresentLanguages(
+    sortByVotes(packetLanguages, votes),
+    votes,
+    packetLanguage,
+  );
   const terms = [];
   for (let index = 0; index < tokens.length;) {
     const token = tokens[index];
     const match =
       token.kind === 'number'
         ? null
-        : matchInLanguages(tokens, index, languages, packetLanguages[0]);
+        : matchInLanguages(tokens, index, languages);
     index = match?.endIndex ?? index + 1;
     const { end } = tokens[index - 1];
     terms.push({

@@ -15,6 +15,7 @@ const LEADING_ITEM_NUMBER =
   /^(?:(?:No|Nr|Art)\.? ?)?[#A-Z]?\d[\d./-]{2,}[A-Z]?\s+/;
 const PRICE_OR_ADDRESS =
   /[£$€%@]|\b(?:CHF|EUR)\b|www\.|\.(?:com|nl|de|fr|be|uk)\b|^\d+ ?p$/i;
+const TRAILING_PRICE = /\s(?:[£$€] ?[\d.,]+|[\d.,]+ ?€)$/;
 const WORD_OF_THREE_LETTERS = new RegExp(`[${LETTER}]{3}`);
 const STRAY_EDGES = new RegExp(`^[^${LETTER}\\d"']+|[^${LETTER}\\d"'.]+$`, 'g');
 const LATIN_BINOMIAL =
@@ -96,10 +97,12 @@ const isSlogan = (text, words, languages) => {
   const lowerCaseWords = words.filter(
     term =>
       !isCapitalized(term.raw) &&
+      term.raw.length > 1 &&
       !hasTag(term, ['varietyParticle', 'cropSuffix', 'byline']),
   );
   // French varieties, like French sentences, are mostly in lower case.
-  const maxLowerCaseCount = languages[0] === 'fr' ? 2 : 0;
+  const maxLowerCaseCount =
+    languages[0] === 'fr' || /^d[eu'] ?/.test(text) ? 2 : 0;
   return (
     countWords(text) > MAX_TITLE_WORD_COUNT ||
     containsTag(words, ['descriptor']) ||
@@ -155,34 +158,34 @@ const describePart = (text, line, languages) => {
   };
 };
 
-const splitLine = (line, languages) =>
-  line.text
-    .slice(0, MAX_LINE_LENGTH)
-    .split(PART_SEPARATOR)
-    .map(part => removeInstructions(part.trim(), languages))
-    .map(({ text, isCut }) => ({
-      isCut,
-      text: text.replace(LEADING_ITEM_NUMBER, '').replace(STRAY_EDGES, ''),
-    }))
-    .filter(
-      ({ text }) =>
-        (WORD_OF_THREE_LETTERS.test(text) ||
-          text === 'F1' ||
-          findCropMentions(text).length > 0) &&
-        !PRICE_OR_ADDRESS.test(text),
-    )
-    .map(({ text, isCut }) => ({
-      ...describePart(text, line, languages),
-      isCut,
-    }))
-    .filter(
-      part =>
-        part.mentions.length > 0 ||
-        !(
-          part.isCut ||
-          part.terms.every(term => term.kind !== 'word' || term.tags.month)
-        ),
-    );
+const isPhrase = text =>
+  (WORD_OF_THREE_LETTERS.test(text) ||
+    text === 'F1' ||
+    findCropMentions(text).length > 0) &&
+  !PRICE_OR_ADDRESS.test(text);
+
+const splitLine = (line, languages) => {
+  const { text, isCut } = removeInstructions(
+    line.text.slice(0, MAX_LINE_LENGTH),
+    languages,
+  );
+  const texts = text.split(PART_SEPARATOR);
+  return texts.flatMap((part, index) => {
+    const phrase = part
+      .trim()
+      .replace(LEADING_ITEM_NUMBER, '')
+      .replace(TRAILING_PRICE, '')
+      .replace(STRAY_EDGES, '');
+    if (!isPhrase(phrase)) {
+      return [];
+    }
+    const candidate = describePart(phrase, line, languages);
+    // What precedes a measurement describes it: "Up to 3 m", "Net weight 2 g".
+    const isDescription =
+      isCut && index === texts.length - 1 && candidate.mentions.length === 0;
+    return isDescription ? [] : [{ ...candidate, isCut }];
+  });
+};
 
 // A title may wrap: "Vingerhoeds-" / "kruid", "Sweet" / "Pea".
 const joinWrappedTitle = (previous, line) => {

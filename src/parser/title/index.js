@@ -2,7 +2,11 @@ import { pickBest } from '../sentences';
 import { countWords, listCandidates } from './candidates';
 import { findCropTitle, findUnknownTitle, isPlainPhrase } from './name';
 import { formatName, formatProperName } from './spelling';
-import { findVarietyParts, isClearVariety } from './variety';
+import {
+  findVarietyParts,
+  isClearVariety,
+  removeTranslations,
+} from './variety';
 
 const BACK_TITLE_LINE_COUNT = 3;
 const MAX_BRAND_WORD_COUNT = 5;
@@ -64,7 +68,7 @@ const findBrand = (candidates, languages) => {
     const hasByline = first.tags.byline && second && first.raw === first.text;
     const isBrand =
       countWords(candidate.text) <= MAX_BRAND_WORD_COUNT &&
-      (candidate.isCompany ||
+      ((candidate.isCompany && !candidate.isSlogan) ||
         (isPlainPhrase(candidate) &&
           !candidate.isSlogan &&
           candidate.mentions.length === 0));
@@ -134,7 +138,9 @@ export const extractTitle = (frontLines, backLines, languages) => {
   }
   const crop = title?.crop ?? latin.crop;
   const variety = formatProperName(reading.variety, languages) || null;
-  const otherCandidates = candidates.filter(
+  const otherCandidates = (
+    title ? removeTranslations(candidates, title) : candidates
+  ).filter(
     candidate =>
       candidate !== title?.candidate &&
       !reading.parts.includes(candidate) &&

@@ -84,14 +84,16 @@ const splitTitle = ({ text, terms }, mention, language) => {
   };
 };
 
-// Of several crops in a line the first is the name, unless the next one follows it
-// at once and ends the line, as in "Lemon Basil".
+// The first crop in a line is the name, unless it is a flower that describes the next
+// one, as in "Violet Cauliflower".
 const pickMention = ({ text, mentions }) => {
-  const exactMentions = mentions.filter(mention => mention.isExact);
-  return (
-    exactMentions[0] ??
-    mentions.find(mention => text.length > mention.startIndex)
-  );
+  const [first, second] = mentions.filter(mention => mention.isExact);
+  const isCompound =
+    second?.startIndex === first?.endIndex + 1 &&
+    second.endIndex === text.length &&
+    second.crop.type !== 'flower' &&
+    first.crop.type === 'flower';
+  return isCompound ? second : (first ?? mentions[0]);
 };
 
 const toCropTitle = (candidate, index, language) => {
@@ -111,9 +113,14 @@ const toCropTitle = (candidate, index, language) => {
     (mention.isExact ? 1 : 0.75) *
     (mention.startIndex === 0 ? 1 : 0.9) *
     (candidate.isCompany && !isWholeLine ? 0.6 : 1) *
+    (candidate.terms.every(term => term.tags.type) ? 0.4 : 1) *
+    (candidate.isSlogan ? 0.8 : 1) *
     (isInProse ? 0.3 : 1);
   // The first of several languages wins, even if it measures slightly smaller.
-  const rank = (candidate.fontSize ?? 1) * weight * 0.94 ** Math.min(index, 6);
+  const rank =
+    (candidate.fontSize ?? 1) *
+    weight *
+    (candidate.fontSize ? 0.94 : 0.88) ** Math.min(index, 6);
   return { ...parts, candidate, crop: mention.crop, isInProse, rank };
 };
 

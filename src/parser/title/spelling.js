@@ -3,6 +3,8 @@ import { foldText } from '../../utils/text';
 import { readTerms } from '../text/terms';
 import { isUpperCase, LETTER } from '../text/tokenize';
 
+import { countWords } from './candidates';
+
 const WORD = new RegExp(`(^|[^${LETTER}'])([${LETTER}])`, 'g');
 const MISREAD_HYBRID_MARK = /\bF[Iil]$/;
 
@@ -28,6 +30,7 @@ export const formatName = (name, crop, language) => {
     spellings.find(
       other =>
         !key.startsWith(foldText(other)) &&
+        countWords(other) === countWords(name) &&
         distance(foldText(other), key) === 1,
     );
   if (spelling) {

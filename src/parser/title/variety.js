@@ -19,18 +19,24 @@ const isTranslation = (candidate, title) =>
     (candidate.mentions[0].startIndex === 0 && !candidate.quotedText));
 
 // A line as small as the translation before it is the name in a further language.
-const removeTranslations = (candidates, title) => {
+export const removeTranslations = (candidates, title) => {
   let translation = null;
-  return candidates.filter(candidate => {
+  const isAsSmall = (candidate, next) =>
+    candidate.fontSize
+      ? candidate.fontSize < translation.fontSize * 1.06
+      : next && isPlainPhrase(next) && !next.isSlogan;
+  return candidates.filter((candidate, index) => {
     const isFurtherLanguage =
       translation &&
       (isWholeCropName(candidate) ||
         candidate.lineIndex === translation.lineIndex ||
         (countWords(candidate.text) === 1 &&
-          candidate.fontSize &&
-          candidate.fontSize < translation.fontSize * 1.06));
+          isAsSmall(candidate, candidates[index + 1])));
     translation =
-      isTranslation(candidate, title) || isFurtherLanguage ? candidate : null;
+      (candidate !== title.candidate && isTranslation(candidate, title)) ||
+      isFurtherLanguage
+        ? candidate
+        : null;
     return !translation;
   });
 };

@@ -4,6 +4,7 @@ const FRACTION_DENOMINATORS = [2, 3, 4, 8, 16, 32];
 // "a" is "à" in a text that is too short to reveal its language.
 const RANGE_TEXTS = ['/', '~', 'a'];
 const THOUSANDS = /^[1-9]\d?[.,]\d{3}$/;
+const SPACED_THOUSANDS = /^(\d\d? 000|1 \d00)$/;
 const INCH_FOLLOWERS = [
   'depth',
   'spacing',
@@ -79,6 +80,12 @@ const readNumber = (terms, index) => {
       ? { value: term.tags.number, endIndex: index + 1, isWord: true }
       : null;
   }
+  if (SPACED_THOUSANDS.test(`${term.text} ${terms[index + 1]?.text}`)) {
+    return {
+      value: Number(term.text + terms[index + 1].text),
+      endIndex: index + 2,
+    };
+  }
   const fraction = readFraction(terms, index);
   if (fraction) {
     return fraction;
@@ -133,6 +140,15 @@ export const readAmount = (terms, index) => {
     return null;
   }
   const separator = terms[low.endIndex];
+  // "a week or two"
+  if (
+    low.isWord &&
+    low.unit &&
+    separator?.tags.or &&
+    terms[low.endIndex + 1]?.tags.number === 2
+  ) {
+    return { low, high: { ...low, value: 2 }, endIndex: low.endIndex + 2 };
+  }
   const high =
     separator &&
     isRangeSeparator(separator, low, terms[index - 1]) &&

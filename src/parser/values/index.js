@@ -1,4 +1,4 @@
-import { containsTag, hasTag, isUnknownWord } from '../text/terms';
+import { containsTag, hasTag, isUnknownWord, skipTerms } from '../text/terms';
 import { readCalendarDate } from './dates';
 import { readFrostTiming } from './frostTimings';
 import { readMeasurement } from './measurements';
@@ -36,10 +36,11 @@ const endsLabel = term =>
   (':)'.includes(term.text) ||
     hasTag(term, [...PERIOD_LABEL_TAGS, 'germinate']));
 
-const endsValue = term =>
+const endsValue = (term, isRoman) =>
   !term ||
-  (term.kind === 'mark' && !term.tags.unit && !'-%/'.includes(term.text)) ||
-  hasTag(term, [...PERIOD_LABEL_TAGS, 'and', 'or']);
+  (term.kind === 'mark'
+    ? !term.tags.unit && !'-%/'.includes(term.text)
+    : isRoman || hasTag(term, [...PERIOD_LABEL_TAGS, 'and', 'or']));
 
 // Month numbers need a sowing or harvest label directly before them.
 const readNumericPeriod = (terms, index, label) => {
@@ -56,17 +57,26 @@ const readNumericPeriod = (terms, index, label) => {
     ]) &&
     (endsLabel(previous) ||
       previous.tags.unit === 'month' ||
-      (isRoman && !isUnknownWord(previous)));
+      (isRoman && previous.text !== '-' && !isUnknownWord(previous)));
   const period = isLabelled && readPeriod(terms, index, { isNumeric: true });
   return period &&
-    endsValue(terms[period.endIndex]) &&
-    (period.isRange || isRoman || previous.kind === 'mark')
+    endsValue(terms[period.endIndex], isRoman && period.isRange) &&
+    (period.isRange ||
+      (isRoman && terms[index].raw.length > 1) ||
+      previous.kind === 'mark')
     ? period
     : null;
 };
 
 const readLabelledNumber = (terms, index, label) => {
   const unit = endsLabel(label.at(-1)) ? getLabelUnit(label) : null;
+  if (
+    label.at(-1)?.text === ':' &&
+    label.some(term => term.tags.unit === 'seed') &&
+    containsTag(label, ['contents'])
+  ) {
+    return readMeasurement(terms, index, 'seed');
+  }
   if (!unit) {
     return readNumericPeriod(terms, index, label);
   }
@@ -74,16 +84,23 @@ const readLabelledNumber = (terms, index, label) => {
   return value && terms[value.endIndex]?.text !== '%' ? value : null;
 };
 
+const readLabelledDate = (terms, index, label) =>
+  containsTag(label, DATE_TAGS)
+    ? readCalendarDate(
+        terms,
+        skipTerms(terms, index, term =>
+          hasTag(term, ['periodPart', 'article']),
+        ),
+      )
+    : null;
+
 const readValue = (terms, index, items, options) => {
-  const term = terms[index];
   const label = getLabel(items);
-  const isDateStart = term.kind === 'number' || term.tags.month;
+
   const measurement = readMeasurement(terms, index);
   return (
     readFrostTiming(terms, index) ??
-    (isDateStart && !measurement && containsTag(label, DATE_TAGS)
-      ? readCalendarDate(terms, index)
-      : null) ??
+    (measurement ? null : readLabelledDate(terms, index, label)) ??
     measurement ??
     readPeriod(terms, index, options) ??
     readLabelledNumber(terms, index, label)

@@ -8,10 +8,13 @@ import { skipTerms } from '../text/terms';
 import { readAmount } from './amounts';
 
 const DAYS_PER_UNIT = { day: 1, week: 7, fortnight: 14, month: 30 };
+const CROSS_SEPARATORS = ['x', '*', 'by', '/'];
 const METRIC_UNITS = ['mm', 'cm', 'm', 'C'];
 const TEMPERATURE_UNITS = ['C', 'F', 'degree'];
 // No seed germinates above this in Celsius, or below it in Fahrenheit.
 const MAX_BARE_CELSIUS = 39;
+
+const MAX_MISREAD_TERM_COUNT = 6;
 
 const toLength = ({ low, high }) => {
   const [lowMm, highMm] = [low, high].map(
@@ -76,16 +79,32 @@ const readSingleSystem = (terms, index, defaultUnit) => {
   if (!first) {
     return null;
   }
-  const isCross = ['x', '*', 'by'].includes(terms[first.endIndex]?.text);
-  const second = isCross && readAmount(terms, first.endIndex + 1);
+  const separator = terms[first.endIndex]?.text;
+  const second =
+    CROSS_SEPARATORS.includes(separator) &&
+    readAmount(terms, first.endIndex + 1);
   const cross = second && convertAmount(second, defaultUnit);
-  if (cross?.kind !== 'length') {
+  // A slash between different units gives one length twice.
+  if (
+    cross?.kind !== 'length' ||
+    (separator === '/' && first.high.unit !== cross.unit)
+  ) {
     return convertAmount(first, defaultUnit);
   }
   const length = convertAmount(first, cross.unit);
   return length?.kind === 'length'
     ? { ...length, crossLengthMm: cross.lengthMm, endIndex: cross.endIndex }
     : length;
+};
+
+// Recognition garbles small fractions: `1cm (½")` becomes `1cm (%")`.
+const skipMisreadInches = (terms, index) => {
+  const group = terms.slice(index, index + MAX_MISREAD_TERM_COUNT);
+  const closingIndex = group.findIndex(term => term.text === ')');
+  const isInches =
+    group[0]?.text === '(' &&
+    /^("|'|.?in)$/.test(group[closingIndex - 1]?.text);
+  return isInches ? index + closingIndex + 1 : index;
 };
 
 const isMetric = ({ unit }) => METRIC_UNITS.includes(unit);
@@ -107,7 +126,7 @@ export const readMeasurement = (terms, index, defaultUnit = null) => {
   const second =
     secondIndex > first.endIndex && readSingleSystem(terms, secondIndex, null);
   if (second?.kind !== first.kind || isMetric(first) === isMetric(second)) {
-    return first;
+    return { ...first, endIndex: skipMisreadInches(terms, first.endIndex) };
   }
   return {
     ...(isMetric(first) ? first : second),

@@ -5,9 +5,11 @@ const ROMAN_MONTHS = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
 const ROMAN_LIKE = /^[IVXlHivx]{1,4}$/;
 const MONTH_NUMBER_LIST = /^(0?[1-9]|1[0-2])(,(0?[1-9]|1[0-2]))?$/;
 const DAY_OF_MONTH = /^(0?[1-9]|[12]\d|3[01])$/;
+const DAY_AND_MONTH = /^[0-3]?\d\.(0?[1-9]|1[0-2])$/;
 const ORDINAL_SUFFIXES = ['.', 'st', 'nd', 'rd', 'th', 'er', 'e'];
 const MIN_GRID_MONTH_COUNT = 6;
 const MAX_RANGE_COUNT = 12;
+const MAX_CHAIN_LENGTH = 5;
 const ICE_SAINTS_MONTH = 5;
 const MONTHS_PER_SEASON = 3;
 
@@ -20,13 +22,25 @@ const readRomanMonth = ({ raw }) =>
 
 const readNumericPoint = (terms, index) => {
   const term = terms[index];
+  const dayAndMonth = DAY_AND_MONTH.exec(term.text);
+  if (dayAndMonth && terms[index + 1]?.text === '.') {
+    return {
+      months: [Number(dayAndMonth[1])],
+      isRoman: false,
+      endIndex: index + 2,
+    };
+  }
   const months = MONTH_NUMBER_LIST.test(term.text)
     ? term.text.split(',').map(Number)
     : [readRomanMonth(term)];
   const endIndex = index + (terms[index + 1]?.text === '.' ? 2 : 1);
   const isRange = terms[endIndex]?.tags.rangeTo;
   return months[0]
-    ? { months, endIndex: isRange ? endIndex : index + 1 }
+    ? {
+        months,
+        isRoman: term.kind === 'word',
+        endIndex: isRange ? endIndex : index + 1,
+      }
     : null;
 };
 
@@ -134,7 +148,7 @@ const readFrostEnd = (terms, startIndex, { firstFrostMonth }) => {
     : null;
 };
 
-const readRange = (terms, index, options) => {
+const readRange = (terms, index, options, depth = 1) => {
   const start = readPoint(terms, index, options);
   const separator = start && terms[start.endIndex];
   const isRange =
@@ -151,30 +165,30 @@ const readRange = (terms, index, options) => {
   const end =
     readFrostEnd(terms, endIndex, options) ??
     readPoint(terms, endIndex, options);
+  // Half a range, or one that mixes numerals, was misread.
+  if (options.isNumeric && end?.isRoman !== start.isRoman) {
+    return null;
+  }
   if (!end) {
     return start;
   }
   const range = expandMonthRange(start.months.at(-1), end.months[0]);
-  // "mars-avril-mai" continues the range.
-  const third =
-    terms[end.endIndex]?.text === '-' &&
+  // Either end may be a range itself: "de mars-avril à juin-juillet".
+  const rest =
     !options.isNumeric &&
-    readPoint(terms, end.endIndex + 1, options);
+    terms[end.endIndex]?.tags.rangeTo &&
+    depth < MAX_CHAIN_LENGTH &&
+    readRange(terms, endIndex, options, depth + 1);
   return {
-    months: [
-      ...start.months,
-      ...range,
-      ...end.months,
-      ...(third?.months ?? []),
-    ],
+    months: [...start.months, ...range, ...(rest || end).months],
     isRange: true,
     isSeason: start.isSeason && end.isSeason,
-    endIndex: (third || end).endIndex,
+    endIndex: (rest || end).endIndex,
   };
 };
 
 const isListSeparator = ({ text, tags }) =>
-  text === ',' || text === '/' || tags.and || tags.or;
+  ',/+'.includes(text) || tags.and || tags.or;
 
 const isMonthGrid = (terms, index) =>
   skipTerms(terms, index, term => term.tags.month, MIN_GRID_MONTH_COUNT) ===

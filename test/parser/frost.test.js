@@ -1,0 +1,100 @@
+import { parseBack } from './parseText';
+
+const listWindows = text => parseBack(text).frostWindows.map(Object.values);
+
+test.each([
+  [
+    'Start indoors 6–8 weeks before last frost',
+    [['indoor', 'lastFrost', -8, -6]],
+  ],
+  [
+    'Start indoors six to eight weeks prior to your average last frost date',
+    [['indoor', 'lastFrost', -8, -6]],
+  ],
+  [
+    'Start indoors 2 months before the last frost',
+    [['indoor', 'lastFrost', -9, -9]],
+  ],
+  ['Sow after danger of frost', [['outdoor', 'lastFrost', 0, 4]]],
+  [
+    'Sow in spring, once all risk of frost has passed',
+    [['outdoor', 'lastFrost', 0, 4]],
+  ],
+  ['After last frost, sow in full sun', [['outdoor', 'lastFrost', 0, 4]]],
+  [
+    'Sow 2 weeks before to 3 weeks after the last frost',
+    [['outdoor', 'lastFrost', -2, 3]],
+  ],
+  [
+    'Sow 10-12 weeks before first fall frost',
+    [['outdoor', 'firstFrost', -12, -10]],
+  ],
+  [
+    'Sow indoors 6 weeks before transplanting',
+    [['indoor', 'lastFrost', -6, -6]],
+  ],
+  [
+    'Start indoors 4 weeks before planting outdoors',
+    [['indoor', 'lastFrost', -4, -4]],
+  ],
+  [
+    'Sow indoors 6 weeks before transplanting. Transplant 1-2 weeks after last frost.',
+    [['indoor', 'lastFrost', -5, -4]],
+  ],
+  [
+    'Start indoors 6 weeks before last frost and plant outdoors after last frost',
+    [['indoor', 'lastFrost', -6, -6]],
+  ],
+  ['Buiten zaaien na de laatste nachtvorst', [['outdoor', 'lastFrost', 0, 4]]],
+  [
+    '4 Wochen vor dem letzten Frost vorziehen',
+    [['indoor', 'lastFrost', -4, -4]],
+  ],
+  [
+    'Semez en place lorsque tout risque de gel est écarté',
+    [['outdoor', 'lastFrost', 0, 4]],
+  ],
+  ['Sow outdoors in May, after the last frost', []],
+  ['Harvest before the first frost', []],
+  ['Sow thinly. Tastes sweeter after frost.', []],
+])('reads the frost windows of %j', (text, expected) => {
+  expect(listWindows(text)).toEqual(expected);
+});
+
+test.each([
+  ['04-15', [2, 3]],
+  ['05-15', [3, 4]],
+  [null, []],
+])('derives months from a last frost on %s', (lastFrostDate, expected) => {
+  const fields = parseBack('Start indoors 6-8 weeks before last frost', {
+    lastFrostDate,
+  });
+
+  expect(fields.sowIndoorMonths).toEqual(expected);
+});
+
+test('keeps the frost window when no frost date is set', () => {
+  expect(parseBack('Sow after danger of frost', {}).frostWindows).toHaveLength(
+    1,
+  );
+});
+
+test('counts back from the printed transplant months', () => {
+  const fields = parseBack(
+    'Sow indoors 6-8 weeks before transplanting. Transplant in June.',
+  );
+
+  expect(fields).toMatchObject({ sowIndoorMonths: [4, 5], frostWindows: [] });
+});
+
+test('reads spring as September to November in the southern hemisphere', () => {
+  const fields = parseBack('Sow in spring', { lastFrostDate: '09-20' });
+
+  expect(fields.sowOutdoorMonths).toEqual([9, 10, 11]);
+});
+
+test('leaves printed months unshifted in the southern hemisphere', () => {
+  const fields = parseBack('Sow March to May', { lastFrostDate: '09-20' });
+
+  expect(fields.sowOutdoorMonths).toEqual([3, 4, 5]);
+});

@@ -1,0 +1,111 @@
+import { parseBack } from './parseText';
+
+const testLengths = cases =>
+  test.each(cases)('%j', (text, expected) => {
+    const { depthMm, plantSpacingMm, rowSpacingMm } = parseBack(text);
+
+    expect({
+      depth: depthMm,
+      plant: plantSpacingMm,
+      row: rowSpacingMm,
+    }).toEqual({
+      depth: null,
+      plant: null,
+      row: null,
+      ...expected,
+    });
+  });
+
+describe('reads every way of writing a length', () => {
+  testLengths([
+    ['Depth ¼"', { depth: 6 }],
+    ['Depth 1/4-1/2 in.', { depth: 10 }],
+    ['Depth 1-1/2 inches', { depth: 38 }],
+    ['Depth 1"-1½"', { depth: 32 }],
+    ['Depth .25 in', { depth: 6 }],
+    ['Depth 1/4 in (5 mm)', { depth: 5 }],
+    ['Depth 5mm/¼in', { depth: 5 }],
+    ['Depth 5mm-1cm', { depth: 8 }],
+    ['Depth (cm): 2', { depth: 20 }],
+    ['Sow half an inch deep', { depth: 13 }],
+    ['Thin to a foot apart', { plant: 305 }],
+    ["Row spacing: 2-3'", { row: 762 }],
+    ['Zaai een halve centimeter diep', { depth: 5 }],
+    ['Saattiefe ½ cm', { depth: 5 }],
+    ['Profondeur 2/3 cm', { depth: 25 }],
+    ['Espacement 0,60 x 0,40 m', { plant: 400, row: 600 }],
+    ['Depth: lcm\nRows: 3O crn', { depth: 10, row: 300 }],
+  ]);
+});
+
+describe('assigns each length by the words around it', () => {
+  testLengths([
+    ['Cover with 1/8 inch of soil', { depth: 3 }],
+    ['Sow in drills 1cm deep and 30cm apart', { depth: 10, row: 300 }],
+    ['Sow in 2cm deep drills, 30cm apart', { depth: 20, row: 300 }],
+    ['Sow 5cm apart in rows 45cm apart', { plant: 50, row: 450 }],
+    ['Sow 2" apart. Thin to 6".', { plant: 152 }],
+    ['Thin when 2 inches tall to 8 inches apart', { plant: 203 }],
+    ['Thin to 1 every 12"', { plant: 305 }],
+    ['Thin seedlings, when large enough to handle, to 15cm', { plant: 150 }],
+    ['Plant out 45cm apart each way', { plant: 450, row: 450 }],
+    [
+      'Allow 30cm between plants and 45cm between rows',
+      { plant: 300, row: 450 },
+    ],
+    ['Allow 40cm between both plants and rows', { plant: 400, row: 400 }],
+    [
+      'Depth 1cm Spacing 10cm Rows 30cm Height 50cm',
+      { depth: 10, plant: 100, row: 300 },
+    ],
+    [
+      '1cm depth 10cm spacing 30cm row spacing',
+      { depth: 10, plant: 100, row: 300 },
+    ],
+    ['Spacing (plant/row): 6"/18"', { plant: 152, row: 457 }],
+    ['Transplant to 3" pots, then set out 18" apart', { plant: 457 }],
+    ['Prick out 5cm apart in trays. Plant out 30cm apart.', { plant: 300 }],
+    [
+      'Afstand tussen de rijen 30 cm, in de rij 10 cm',
+      { plant: 100, row: 300 },
+    ],
+    ['Zaai op rijen met een onderlinge afstand van 25 cm', { row: 250 }],
+    [
+      'Zaai in rijen, 25 cm uit elkaar, en dun uit tot 5 cm',
+      { plant: 50, row: 250 },
+    ],
+    ['In Reihen mit 30 cm Abstand 2 cm tief säen', { depth: 20, row: 300 }],
+    ['Im Abstand von 40 cm auspflanzen', { plant: 400 }],
+    ['Mit 30 cm Reihenabstand und 5 cm in der Reihe', { plant: 50, row: 300 }],
+    ['Repiquer à 40 cm en tous sens', { plant: 400, row: 400 }],
+    [
+      'Semer en poquets distants de 40 cm, sur des rangs espacés de 60 cm',
+      { plant: 400, row: 600 },
+    ],
+    [
+      'Semer dans des sillons profonds de 2 cm et distants de 30 cm',
+      { depth: 20, row: 300 },
+    ],
+    ['Éclaircir en ne laissant qu’un plant tous les 10 cm', { plant: 100 }],
+  ]);
+});
+
+describe('reads no length from', () => {
+  testLengths([
+    ['Thin when 2 inches tall', {}],
+    ['Transplant when seedlings are 10cm', {}],
+    ['Height 60cm, spread 30cm', {}],
+    ['Height x spread: 60 x 30cm', {}],
+    ['Sow in 9cm pots', {}],
+    ['Sow 2 in a pot', {}],
+    ['Grow in containers at least 30cm deep', {}],
+    ['Sows a 10 ft row', {}],
+    ['Enough for a row of 4 m', {}],
+    ['Inhalt reicht für ca. 5 m Reihe', {}],
+    ['Pour 3 m de ligne', {}],
+    ['Voldoende voor 2 m2', {}],
+    ['Deep red roots 20cm long', {}],
+    ['Harvest at 10cm', {}],
+    ['Mulch 5cm deep', {}],
+  ]);
+});
