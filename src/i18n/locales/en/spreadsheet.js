@@ -1,1 +1,154 @@
-export default {};
+export default {
+  importTitle: 'Import a spreadsheet',
+  step: {
+    pick: 'File',
+    columns: 'Columns',
+    preview: 'Preview',
+  },
+  stepLabel: 'Step {{number}} of {{total}}: {{name}}',
+  pickTitle: 'Bring in your seed list',
+  pickMessage:
+    'One packet per row, with your own column headings. You check everything before it is added.',
+  pickFormats: 'Excel (.xlsx), CSV or TSV. The file is read on this phone.',
+  chooseFile: 'Choose a file',
+  chooseAnotherFile: 'Choose another file',
+  task: {
+    reading: 'Reading the file',
+    checking: 'Reading the rows',
+    importing: 'Adding your packets',
+    undoing: 'Removing the imported packets',
+  },
+  percent: '{{percent}}%',
+  refusalTitle: {
+    fileTooLarge: 'This file is too large',
+    tooManyRows: 'This list has too many rows',
+    workbookTooLarge: 'This workbook holds too much',
+    notSpreadsheet: 'This is not a spreadsheet',
+    otherWorkbook: 'Save it as .xlsx or CSV first',
+    damagedWorkbook: 'This file is damaged',
+    unclosedQuote: 'Row {{rowNumber}} has a stray quotation mark',
+    noRows: 'This list is empty',
+    unavailable: 'The file could not be opened',
+  },
+  refusalMessage: {
+    fileTooLarge:
+      'The limit is {{megabytes}} MB. Remove any pictures, or save the list as CSV.',
+    tooManyRows:
+      'One import takes up to {{rowLimit, number}} rows. Split the list into smaller files.',
+    workbookTooLarge:
+      'It is too large to open on a phone. Save the sheet with your seeds as CSV.',
+    notSpreadsheet: 'Choose an Excel (.xlsx), CSV or TSV file.',
+    otherWorkbook:
+      'Sowshelf cannot open .xls, .ods or Numbers files, or a workbook with a password.',
+    damagedWorkbook: 'Open it in your spreadsheet app and save it again.',
+    unclosedQuote:
+      'It would run the rows after it together. Remove it and save the file again.',
+    noRows: 'The file has no rows with packets.',
+    unavailable:
+      'If it is in the cloud, download it to this phone and try again.',
+  },
+  columnsTitle: 'Check the columns',
+  columnsMessage: 'Tap a column to change where it goes.',
+  rowCount_one: '{{count}} row',
+  rowCount_other: '{{count}} rows',
+  includeSheet: 'Import the sheet “{{name}}”',
+  unnamedColumn: 'Column {{letter}}',
+  unmapped: 'No field',
+  addedToNotes: 'Added to the notes',
+  leftOut: 'Left out',
+  keepUnmapped: 'Add columns without a field to the notes',
+  unitLabel: 'Unit of “{{column}}”',
+  missingNameTitle: 'Which column has the names?',
+  missingNameMessage: 'Tap the column with the crops and choose Name.',
+  noSheetMessage: 'Switch on at least one sheet.',
+  dateQuestion: 'Which date is {{date}}?',
+  dateQuestionHint: 'Your answer applies to the whole column “{{column}}”.',
+  showPreview: 'Preview packets',
+  field: {
+    sowingMonths: 'Sowing months',
+    sowingMethod: 'Indoors or outdoors',
+    frostWindows: 'Weeks from frost',
+    germTemperature: 'Germination temperature',
+    usedUp: 'Used up (yes or no)',
+  },
+  previewView: 'Show',
+  packetsTab: 'Packets ({{total}})',
+  problemsTab: 'Problems ({{total}})',
+  duplicate: 'Duplicate',
+  duplicateCount_one: '{{count}} packet is already in your library',
+  duplicateCount_other: '{{count}} packets are already in your library',
+  skipDuplicates: 'Skip duplicates',
+  problemsNotice_one: '{{count}} cell or row could not be read.',
+  problemsNotice_other: '{{count}} cells or rows could not be read.',
+  allRead: 'Every row was read without problems.',
+  rowLabel: 'Row {{rowNumber}}',
+  problem: {
+    unreadable: 'Could not be read. Kept in the packet’s notes.',
+    outOfRange: 'Too high or too low. Kept in the packet’s notes.',
+    ambiguousDate:
+      'The day or the month could come first. Kept in the packet’s notes.',
+    ambiguousNumber:
+      'Could be a decimal or thousands. Kept in the packet’s notes.',
+    tooLong:
+      'Too long, so it was shortened. The whole text is in the packet’s notes.',
+    notesTooLong: 'The notes are full, so this last part is left out.',
+    extraCell:
+      'This cell has no heading, so the row may have shifted. Kept in the packet’s notes.',
+    missingName: 'This row has no name, so it is not imported.',
+    notPacket: 'This looks like a total or a footnote, so it is not imported.',
+  },
+  importCount_one: 'Import {{count}} packet',
+  importCount_other: 'Import {{count}} packets',
+  nothingToImport: 'Nothing new to import',
+  importedCount_one: '{{count}} packet imported',
+  importedCount_other: '{{count}} packets imported',
+  importedMessage: 'Your list is now in your library.',
+  summary: {
+    duplicates: 'Duplicates skipped',
+    rows: 'Rows left out',
+    cells: 'Cells kept in the notes',
+    notes: 'Notes shortened',
+  },
+  openLibrary: 'Open library',
+  undoImport: 'Undo import',
+  importUndone: 'Import undone',
+  exportTitle: 'Export',
+  exportMessage: 'CSV files that open in Excel, Numbers and Google Sheets.',
+  exportName: {
+    packets: 'Packets',
+    plans: 'Plans and history',
+  },
+  exportDescription: {
+    packets:
+      'Everything about each packet except its photos. You can import this file again.',
+    plans: 'Every sowing that you planned, did or skipped, by date.',
+  },
+  exportAction: {
+    packets: 'Export packets',
+    plans: 'Export plans',
+  },
+  fileName: {
+    packets: 'packets',
+    plans: 'plans',
+  },
+  planCount_one: '{{count}} plan',
+  planCount_other: '{{count}} plans',
+  noPlans: 'No plans yet',
+  exportFailed:
+    'The file could not be shared. Check that the phone has free space and try again.',
+  exportEmptyTitle: 'Nothing to export yet',
+  exportEmptyMessage:
+    'Once you have packets, you can take them and your plans with you as a spreadsheet.',
+  planColumn: {
+    date: 'Date',
+    method: 'Where',
+    status: 'Status',
+    quantity: 'Quantity',
+    note: 'Note',
+  },
+  planStatus: {
+    planned: 'Planned',
+    done: 'Sown',
+    skipped: 'Skipped',
+  },
+};

@@ -1,0 +1,50 @@
+import { readSowingMethod } from '../../parser/readers';
+import { HEADER_TERMS, normalizeWords, VALUE_TERMS } from '../vocabulary';
+import { toResult } from './results';
+
+const readWeekOffsets = (text, words) => {
+  const numbers = (text.match(/[-+]?\d+/g) ?? []).map(Number);
+  const isBefore = VALUE_TERMS.before.occursIn(words);
+  const isAfter = VALUE_TERMS.after.occursIn(words);
+  if (isBefore === isAfter) {
+    // Without a direction the numbers carry a sign, which 6-8 does not.
+    return isBefore || /\d\s*-/.test(text) ? [] : numbers;
+  }
+  return numbers.map(number =>
+    isBefore ? 0 - Math.abs(number) : Math.abs(number),
+  );
+};
+
+/**
+ * Reads "6-8 weeks before last frost" or "Last frost: -8 … -6" as a frost window
+ * without its method. `header` may hold every word. Returns null otherwise.
+ */
+export const readFrostOffsets = (text, header) => {
+  const textWords = normalizeWords(text);
+  const words = `${textWords} ${normalizeWords(header)}`;
+  const namesFrost = HEADER_TERMS.frost.occursIn(textWords);
+  const offsets = readWeekOffsets(text, namesFrost ? textWords : words);
+  const isFrostWindow =
+    HEADER_TERMS.frost.occursIn(words) &&
+    HEADER_TERMS.weeks.occursIn(words) &&
+    [1, 2].includes(offsets.length);
+  if (!isFrostWindow) {
+    return null;
+  }
+  const isFirstFrost = VALUE_TERMS.firstFrost.occursIn(words);
+  return {
+    frostDateType: isFirstFrost ? 'firstFrost' : 'lastFrost',
+    startWeekOffset: Math.min(...offsets),
+    endWeekOffset: Math.max(...offsets),
+  };
+};
+
+/** Reads a list of frost windows that each name their method, as exported. */
+export const readFrostWindowsCell = (cell, { field, header }) => {
+  const frostWindows = cell.split(';').map(text => {
+    const method = readSowingMethod(text.split(',')[0]);
+    const offsets = readFrostOffsets(text, header);
+    return method && offsets && { method, ...offsets };
+  });
+  return toResult(field, frostWindows.every(Boolean) ? frostWindows : null);
+};

@@ -1,0 +1,9 @@
+// A cell reader returns `{values}`, some packet fields, or `{problem}`, the code
+// of the cause. A truncated text has both.
+export const EMPTY = { values: {} };
+
+export const UNREADABLE = { problem: 'unreadable' };
+
+/** Returns `value` under `field`; a null value is unreadable. */
+export const toResult = (field, value) =>
+  value === null ? UNREADABLE : { values: { [field]: value } };

@@ -1,0 +1,25 @@
+import { getMonthsFromFrostWindows } from '../planning/frostWindows';
+import { getDuplicateKey } from '../utils/packets';
+
+// Months that the file gives are kept as they are.
+const addFrostMonths = (packet, settings) => {
+  const derivedMonths = Object.entries(
+    getMonthsFromFrostWindows(packet.frostWindows, settings),
+  ).filter(([field]) => packet[field].length === 0);
+  return derivedMonths.length === 0
+    ? packet
+    : { ...packet, ...Object.fromEntries(derivedMonths) };
+};
+
+/**
+ * Returns `{packet, isDuplicate}` for each of `packets`. Only `libraryPackets`
+ * count as duplicates: two equal rows in one file are two packets.
+ */
+export const createPreviewEntries = (packets, libraryPackets, settings) => {
+  const libraryKeys = new Set(libraryPackets.map(getDuplicateKey));
+  return packets.map(packet => ({
+    packet: addFrostMonths(packet, settings),
+    isDuplicate:
+      libraryKeys.size > 0 && libraryKeys.has(getDuplicateKey(packet)),
+  }));
+};
