@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { isUploadFailed } from './pendingUploads';
 import { ROW_TYPES, SETTINGS_ID } from './rowTypes';
@@ -115,6 +115,8 @@ export const selectSyncStatus = createSelector(
     lastSyncedAt,
     pendingChangeCount,
   }),
+  // The default cache would keep one entry for every value of lastSyncedAt.
+  { memoize: lruMemoize },
 );
 
 export const selectRejectedChanges = createSelector(
