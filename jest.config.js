@@ -6,7 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@notifee',
-  '@exodus/bytes',
+  '@kayahr/text-encoding',
   'immer',
   'react-redux',
 ];

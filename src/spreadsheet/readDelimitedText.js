@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { decodeText } from './decodeText';
+import { createDecoder } from './createDecoder';
 import { scoreHeader } from './findTable';
 import { HEADER_SEARCH_ROW_COUNT, MAX_RAW_ROW_COUNT } from './limits';
 import { Refusal } from './Refusal';
@@ -7,12 +7,15 @@ import { createRow } from './rows';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const PREVIEW_LENGTH = 16 * 1024;
-const CHUNK_LENGTH = 128 * 1024;
+const CHUNK_BYTE_COUNT = 128 * 1024;
 
 // eslint-disable-next-line no-control-regex -- binary files contain these
 const BINARY_PATTERN = /[\x00-\x08\x0e-\x19]/g;
 const MAX_BINARY_SHARE = 0.01;
 const OTHER_FORMAT_PATTERN = /^\s*(%PDF|<[?!a-z]|\{\s*["\\]|\[\s*[[{"])/i;
+
+// A carriage return at the very end may be half of a line break.
+const LINE_BREAK_PATTERN = /\r+\n|\r(?!\r*$)/g;
 
 const isSpreadsheetText = preview =>
   !OTHER_FORMAT_PATTERN.test(preview) &&
@@ -21,7 +24,11 @@ const isSpreadsheetText = preview =>
 
 // Papa's own guess fails on a title row and on decimal commas. The right
 // delimiter gives the best header, and otherwise splits the most rows.
-const findDelimiter = preview => {
+const findDelimiter = text => {
+  const preview = text.slice(0, PREVIEW_LENGTH);
+  if (!isSpreadsheetText(preview)) {
+    throw new Refusal('notSpreadsheet');
+  }
   const scores = DELIMITERS.map(delimiter => {
     const { data } = Papa.parse(preview, {
       delimiter,
@@ -37,53 +44,53 @@ const findDelimiter = preview => {
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 };
 
-const parseRows = (text, delimiter, onProgress) =>
-  new Promise((resolve, reject) => {
-    const rows = [];
-    let recordCount = 0;
+// Returns the complete records of `text`, and the `rest` that starts the next.
+const parseRecords = (text, delimiter, isLastChunk) => {
+  const records = [];
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    step: record => records.push(record),
+  });
+  if (!isLastChunk) {
+    records.pop();
+  }
+  return { records, rest: text.slice(records.at(-1)?.meta.cursor ?? 0) };
+};
 
-    const addChunk = ({ data, errors }) => {
-      // A later error belongs to the record that the next chunk completes.
-      const quoteError = errors.find(error => error.row < data.length);
-      if (quoteError) {
-        const rowNumber = recordCount + quoteError.row + 1;
+/** Reads a CSV or TSV file as one sheet, in chunks so that it can stop early. */
+export const readDelimitedText = async (bytes, onProgress) => {
+  const decoder = createDecoder(bytes);
+  const rows = [];
+  let delimiter = null;
+  let rest = '';
+  let rowNumber = 0;
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
+    const end = Math.min(start + CHUNK_BYTE_COUNT, bytes.length);
+    const isLastChunk = end === bytes.length;
+    const chunk = decoder.decode(bytes.subarray(start, end), {
+      stream: !isLastChunk,
+    });
+    const text = `${rest}${chunk}${isLastChunk ? '\n' : ''}`
+      .replace(LINE_BREAK_PATTERN, '\n')
+      .replace(/^\ufeff+/, '');
+    delimiter ??= findDelimiter(text);
+    const result = parseRecords(text, delimiter, isLastChunk);
+    rest = result.rest;
+    for (const { data, errors } of result.records) {
+      rowNumber += 1;
+      if (errors.length > 0) {
         throw new Refusal('unclosedQuote', { rowNumber });
       }
-      for (const cells of data) {
-        recordCount += 1;
-        const row = createRow(cells, recordCount);
-        if (row) {
-          rows.push(row);
-        }
+      const row = createRow(data, rowNumber);
+      if (row) {
+        rows.push(row);
       }
-      if (rows.length > MAX_RAW_ROW_COUNT) {
-        throw new Refusal('tooManyRows');
-      }
-    };
-
-    Papa.parse(text, {
-      delimiter,
-      newline: '\n',
-      chunkSize: CHUNK_LENGTH,
-      chunk: (results, parser) => {
-        parser.pause();
-        Promise.resolve(results)
-          .then(addChunk)
-          .then(() => onProgress(results.meta.cursor / text.length))
-          .then(() => parser.resume())
-          .catch(reject);
-      },
-      complete: () => resolve(rows),
-    });
-  });
-
-/** Reads a CSV or TSV file as one sheet. */
-export const readDelimitedText = async (bytes, onProgress) => {
-  const text = decodeText(bytes).replace(/\r+\n?/g, '\n');
-  const preview = text.slice(0, PREVIEW_LENGTH);
-  if (!isSpreadsheetText(preview)) {
-    throw new Refusal('notSpreadsheet');
+    }
+    if (rows.length > MAX_RAW_ROW_COUNT) {
+      throw new Refusal('tooManyRows');
+    }
+    await onProgress(end / bytes.length);
   }
-  const rows = await parseRows(text, findDelimiter(preview), onProgress);
   return [{ sheetName: null, rows }];
 };

@@ -18,7 +18,7 @@ export const isRepeatableField = field =>
   field === 'notes' || MONTH_FIELDS.includes(field);
 
 const createColumns = ({ headers, months, rows }) => {
-  const language = detectLanguage(headers);
+  const language = detectLanguage(headers.filter((_, index) => !months[index]));
   const columnCount = rows.reduce(
     (count, row) => Math.max(count, row.cells.length),
     headers.length,
