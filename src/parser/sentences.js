@@ -52,10 +52,20 @@ export const readSentences = (paragraph, languages, options) =>
 
 /** Lists every value of `kind` with its sentence, its clause and its index there. */
 export const listValues = (sentences, kind) =>
-  sentences.flatMap(sentence =>
+  sentences.flatMap((sentence, sentenceIndex) =>
     sentence.clauses.flatMap(clause =>
       clause.flatMap((value, index) =>
-        value.kind === kind ? [{ value, index, clause, sentence }] : [],
+        value.kind === kind
+          ? [
+              {
+                value,
+                index,
+                clause,
+                sentence,
+                previousSentence: sentences[sentenceIndex - 1],
+              },
+            ]
+          : [],
       ),
     ),
   );

@@ -101,14 +101,12 @@ const findActivity = (clauses, index, context) => {
     return activity;
   }
   const items = clauses.flat();
-  const { kind, isSeason } = clause[timeIndex];
+  const { kind, isSeason, weekOffsets } = clause[timeIndex];
   // Seasons and frost also turn up in prose that has nothing to do with the heading.
-  const maxCount =
-    context.isHeading && kind === 'period' && !isSeason
-      ? MAX_UNKNOWN_WORD_COUNT
-      : 0;
+  const isExact = kind === 'period' ? !isSeason : weekOffsets;
+  const maxCount = context.isHeading && isExact ? MAX_UNKNOWN_WORD_COUNT : 0;
   const continuesContext =
-    countUnknownWords(items) <= maxCount &&
+    countUnknownWords(isExact ? clause : items) <= maxCount &&
     (context.isHeading || opensAlternative(clause));
   const contextActivity = continuesContext ? context.activity : null;
   return (

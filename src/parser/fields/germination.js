@@ -3,6 +3,7 @@ import { containsTag, hasTag } from '../text/terms';
 
 const MIN_TEMPERATURE_C = 1;
 const MAX_TEMPERATURE_C = 40;
+const MAX_FRAGMENT_LENGTH = 4;
 const MAX_DAY_COUNT = 365;
 const MAX_IMPLIED_DAY_COUNT = 35;
 
@@ -25,9 +26,26 @@ const DURATION_TOPICS = [
 ];
 
 /** Finds the keyword that a value is about: in its clause, else in its sentence. */
-const findTopic = ({ value, index, clause, sentence }, tags) =>
-  findNearest(clause, index, tags) ??
-  findNearest(sentence.items, sentence.items.indexOf(value), tags);
+const findTopic = (
+  { value, index, clause, sentence, previousSentence },
+  tags,
+) => {
+  const { items } = sentence;
+  // A few words continue the sentence before them: "Germinate at 16 °C. Takes 7 days."
+  const earlierItems =
+    items.length <= MAX_FRAGMENT_LENGTH &&
+    !containsTag(items, ['seedling']) &&
+    !containsTag(items, ['sow', 'plant']) &&
+    items.every(item => item.text !== ':') &&
+    previousSentence?.items;
+  return (
+    findNearest(clause, index, tags) ??
+    findNearest(items, items.indexOf(value), tags) ??
+    (earlierItems
+      ? findNearest(earlierItems, earlierItems.length, tags)
+      : undefined)
+  );
+};
 
 const getBound = ({ value, clause, index }) => {
   const neighbours = [
@@ -54,8 +72,13 @@ const toTemperatureCandidate = mention => {
         'depth',
         'indoor',
         'cover',
+        'soil',
       ]);
+  const isNegative = sentence.items.some(
+    item => item.text === '-' && item.end === value.firstTerm.start,
+  );
   const isPlausible =
+    !isNegative &&
     value.minC >= MIN_TEMPERATURE_C &&
     value.maxC <= MAX_TEMPERATURE_C &&
     value.minC <= value.maxC;

@@ -19,11 +19,9 @@ const INSTRUCTION_TAGS = [
 
 /** Extracts `bestBefore` and `packedYear`. */
 export const extractDates = sentences => {
-  // A packet in inches or "packed for" a season is American, and writes the month first.
+  // A packet in inches or Fahrenheit is American, and writes the month first.
   const isMonthFirst = sentences.some(({ items }) =>
-    items.some(
-      item => item.tags.packedFor || item.unit === 'in' || item.unit === 'F',
-    ),
+    items.some(item => item.unit === 'in' || item.unit === 'F'),
   );
   const dates = listValues(sentences, 'date')
     .map(({ value, sentence: { items } }) => ({
@@ -37,11 +35,16 @@ export const extractDates = sentences => {
     );
   const findDate = tag => dates.find(({ label }) => label?.tags[tag])?.date;
   const seasonDate = findDate('packedFor');
+  const hasUnreadDate = sentences.some(({ items }) =>
+    containsTag(items, ['bestBefore']),
+  );
   const packedDate = seasonDate ?? findDate('packed');
   return {
     bestBefore:
       findDate('bestBefore') ??
-      (seasonDate ? getLastDateOfMonth(getYear(seasonDate), 12) : null),
+      (seasonDate && !hasUnreadDate
+        ? getLastDateOfMonth(getYear(seasonDate), 12)
+        : null),
     packedYear: packedDate ? getYear(packedDate) : null,
   };
 };
@@ -66,6 +69,7 @@ const toQuantityCandidate = ({ value, index, clause, sentence }) => {
   const isInProse =
     containsTag(clause, INSTRUCTION_TAGS) ||
     (value.unit === 'weight' &&
+      index > 0 &&
       clause.filter(isUnknownWord).length > 1 &&
       clause.length > 4) ||
     (value.unit === 'weight' && value.raw.includes('-'));

@@ -61,8 +61,14 @@ const resolveMethods = (sowings, sentences) => {
       )
       .map(getMethod),
   );
+  const germinatesIndoors = sentences.some(
+    ({ items }) =>
+      containsTag(items, ['indoor']) &&
+      !containsTag(items, ['transplant', 'harvest', 'outdoor']) &&
+      items.some(item => item.kind === 'temperature' || item.tags.germinate),
+  );
   const isIndoorOnly =
-    namedMethods.has('indoor') &&
+    (namedMethods.has('indoor') || germinatesIndoors) &&
     !namedMethods.has('outdoor') &&
     !sowings.some(({ methods }) => methods.includes('indoor'));
   const resolveMethod = (method, { time }) => {

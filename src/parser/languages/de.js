@@ -103,7 +103,7 @@ export const de = {
     container: 't(opf|öpfe|öpfen|öpfchen), [aussaat|saat|anzucht]schale[n]',
     thin: `vereinzel(n|t|ung), ausdünnen, ausgedünnt, verziehen, auslichten,
       endabstand`,
-    cover: '(be|ab|über)deck(en|t|ung), übersieben',
+    cover: `(be|ab|über)deck(en|t|ung), übersieben, einharken, einrechen`,
     depth:
       '[saat|aussaat|ablage|sä|pflanz]tiefe, tief[e|en], in (die erde|den boden)',
     soil: 'erde, sand, substrat',

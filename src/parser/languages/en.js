@@ -187,6 +187,6 @@ export const en = {
       may (be|also|not|need|take|have|require|bolt|grow|flower|germinate|vary),
       to start, fall (below|over|off), spring onion[s], cut flower[s], growing,
       cut and come again, winter (hardy|squash), summer squash, time, period,
-      weather, leaves, light[ly], covers, flowerpot[s], present, planter[s]`,
+      weather, leaves, light[ly], covers, flowerpot[s], present, planter[s], date, recommended`,
   },
 };

@@ -76,7 +76,7 @@ export const fr = {
     otherActivity: `taill(er|ez), protég(er|ez), paill(er|ez), enfoui(r|ssez),
       fauch(er|ez), conserv(er|ez|e|ation), stock(er|ez), butt(er|ez), pinc(er|ez),
       tremp(er|ez|age), arros(er|ez), réfrigérateur, hivern(er|ez), rentr(er|ez)`,
-    germinate: 'levée, lève[nt], lever, germ(e|ent|er|ination), apparaissent',
+    germinate: `levée, lève[nt], lever, germ(e|ent|er|ination), apparaissent, sort(ent|ir), pointent`,
     maturity: `maturité, cycle, durée de culture,
       après [le|la] (semis|plantation|levée|repiquage)`,
     negation: 'ne pas, pas, jamais, évit(er|ez), déconseillé, mal, dormance',
@@ -89,8 +89,7 @@ export const fr = {
       'godet[s], terrine[s], caissette[s], pot[s], alvéoles, barquette[s]',
     thin: `éclairci(r|s|ssez|ssage|e), démari(er|ez), (gard|conserv)(er|ez) qu un,
       (gardant|laissant|conservant) qu un`,
-    cover:
-      '[re]couvr(ir|ez|e|ant), recouvert[es], enterr(er|ez), enfonc(er|ez), sous',
+    cover: `[re]couvr(ir|ez|e|ant), recouvert[es], enterr(er|ez), enfonc(er|ez), sous, enfoui(r|ssez) les (graines|semences)`,
     depth: 'profondeur [de|du] [semis], prof, profond[s]',
     soil: 'terre[au], sable, substrat',
     row: 'rang[s], rangée[s], ligne[s], rayon[s], sillon[s]',

@@ -1,31 +1,63 @@
+import { isCapitalized } from '../text/tokenize';
 import { getOverlap, NEIGHBOUR_COUNT } from './geometry';
 
+// Distances in line heights.
 const MAX_LINE_PITCH = 3.2;
-const MAX_FRAGMENT_GAP = 0.9;
+const MAX_WORD_GAP = 0.6;
+const MAX_STRETCHED_WORD_GAP = 2.5;
 
-const isFragmentOf = (previous, line) =>
-  line.box.left - previous.box.right <
-  Math.min(previous.box.height, line.box.height) * MAX_FRAGMENT_GAP;
+const getGap = (left, right) =>
+  (right.box.left - left.box.right) /
+  Math.max(left.box.height, right.box.height);
 
-/** Joins the pieces of one printed line that recognition returned apart. */
-export const joinFragments = row => {
+const joinCells = (row, isFragment) => {
   const lines = [];
   for (const line of row) {
     const previous = lines.at(-1);
-    if (previous && isFragmentOf(previous, line)) {
+    if (previous && isFragment(previous, line)) {
       previous.text += ` ${line.text}`;
       previous.box = { ...previous.box, right: line.box.right };
+      previous.isJoined = true;
     } else {
-      lines.push({ ...line });
+      lines.push({ ...line, isJoined: false });
     }
   }
   return lines;
 };
 
-const isDirectlyAbove = (upper, lower) =>
-  getOverlap(upper, lower) > 0 &&
-  lower.box.centreY - upper.box.centreY <
-    Math.max(upper.box.height, lower.box.height) * MAX_LINE_PITCH;
+/** Joins the pieces of one printed line that recognition returned apart. */
+export const joinFragments = row =>
+  joinCells(row, (left, right) => getGap(left, right) < MAX_WORD_GAP);
+
+/**
+ * Joins the pieces of justified or widely spaced prose. A gap between columns
+ * continues in the next row, while a gap between words has text above or below it.
+ */
+export const joinStretchedProse = rows =>
+  rows.map((row, index) => {
+    const neighbours = [rows[index - 1], rows[index + 1]].flatMap(
+      other => other?.slice(0, NEIGHBOUR_COUNT) ?? [],
+    );
+    return joinCells(
+      row,
+      (left, right) =>
+        getGap(left, right) < MAX_STRETCHED_WORD_GAP &&
+        (left.role !== right.role ||
+          left.role === 'text' ||
+          !isCapitalized(right.text)) &&
+        !(left.role === 'value' && right.role === 'value') &&
+        neighbours.some(
+          ({ box, role }) =>
+            role !== 'label' &&
+            box.left < left.box.right &&
+            box.right > right.box.left,
+        ),
+    );
+  });
+
+const getPitch = (upper, lower) =>
+  (lower.box.centreY - upper.box.centreY) /
+  Math.max(upper.box.height, lower.box.height);
 
 /** Groups rows of lines into blocks: columns of lines that follow one another. */
 export const groupIntoBlocks = rows => {
@@ -36,13 +68,21 @@ export const groupIntoBlocks = rows => {
   let openBlocks = [];
   for (const row of rows) {
     const rowBlocks = row.map(line => {
-      const blocksAbove = openBlocks.filter(block =>
-        isDirectlyAbove(block.at(-1), line),
+      const blocksAbove = openBlocks.filter(
+        block => getOverlap(block.at(-1), line) > 0,
       );
-      // A line that spans several columns ends them all.
       openBlocks = openBlocks.filter(block => !blocksAbove.includes(block));
-      const block = blocksAbove.length === 1 ? blocksAbove[0] : [];
-      if (block.length === 0) {
+      const nearest = blocksAbove.at(-1);
+      // A line that spans several columns continues none of them.
+      const isContinued =
+        nearest &&
+        getPitch(nearest.at(-1), line) < MAX_LINE_PITCH &&
+        !(
+          blocksAbove.length > 1 &&
+          getPitch(blocksAbove.at(-2).at(-1), nearest.at(-1)) < 0.5
+        );
+      const block = isContinued ? nearest : [];
+      if (!isContinued) {
         blocks.push(block);
       }
       block.push(line);

@@ -1,6 +1,5 @@
-const MAX_SLOPE = 0.2;
-const SLOPE_TOLERANCE = 0.012;
-const MIN_ALIGNED_PAIR_COUNT = 3;
+import { estimateSkew } from './skew';
+
 const MIN_SIDEWAYS_TEXT_LENGTH = 4;
 const MIN_HEIGHT_SHARE = 0.4;
 const NARROW_CHARACTERS = /[ iljtfrI.,:'!-]/g;
@@ -17,53 +16,16 @@ export const getMedian = values =>
 const isSideways = ({ text, frame }) =>
   text.length >= MIN_SIDEWAYS_TEXT_LENGTH && frame.height > frame.width * 1.2;
 
-const getCentreY = ({ top, height }) => top + height / 2;
-
-// Lines that share a left margin (`anchor` 0) or a centre (0.5) reveal the skew.
-const listMarginSlopes = (frames, anchor, slope) => {
-  const points = frames
-    .map(frame => ({
-      x: frame.left + frame.width * anchor,
-      y: getCentreY(frame) + frame.width * (anchor - 0.5) * slope,
-      height: frame.height,
-    }))
-    .sort((first, second) => first.y - second.y);
-  return points.flatMap((point, index) =>
-    points
-      .slice(index + 1, index + NEIGHBOUR_COUNT)
-      .filter(other => other.y - point.y > point.height)
-      .map(other => (point.x - other.x) / (other.y - point.y))
-      .filter(value => Math.abs(value) < MAX_SLOPE),
-  );
-};
-
-const fitMargin = (frames, anchor) => {
-  const roughSlope = getMedian(listMarginSlopes(frames, anchor, 0)) ?? 0;
-  const slopes = listMarginSlopes(frames, anchor, roughSlope);
-  const slope = getMedian(slopes);
-  const pairCount = slopes.filter(
-    value => Math.abs(value - slope) < SLOPE_TOLERANCE,
-  ).length;
-  return { slope, pairCount };
-};
-
-/** Estimates how far a line of text descends per unit of width. */
-const estimateSlope = frames => {
-  const [left, centre] = [fitMargin(frames, 0), fitMargin(frames, 0.5)];
-  const best = centre.pairCount > left.pairCount ? centre : left;
-  return best.pairCount >= MIN_ALIGNED_PAIR_COUNT ? best.slope : 0;
-};
-
-const toUprightBox = (frame, slope) => {
+const toUprightBox = (frame, { marginSlope, rowSlope }) => {
   const centreX = frame.left + frame.width / 2;
-  const centreY = getCentreY(frame);
-  const x = centreX + centreY * slope;
+  const centreY = frame.top + frame.height / 2;
+  const x = centreX + centreY * marginSlope;
   return {
     left: x - frame.width / 2,
     right: x + frame.width / 2,
-    centreY: centreY - centreX * slope,
+    centreY: centreY - centreX * rowSlope,
     height: Math.max(
-      frame.height - frame.width * Math.abs(slope),
+      frame.height - frame.width * Math.abs(rowSlope),
       frame.height * MIN_HEIGHT_SHARE,
     ),
   };
@@ -100,9 +62,9 @@ export const measureLines = lines => {
     return { bodyLines, edgeLines: [] };
   }
   const uprightLines = lines.filter(line => !isSideways(line));
-  const slope = estimateSlope(uprightLines.map(line => line.frame));
+  const skew = estimateSkew(uprightLines);
   const bodyLines = uprightLines.map(({ text, frame }) => {
-    const box = toUprightBox(frame, slope);
+    const box = toUprightBox(frame, skew);
     return {
       text,
       box,

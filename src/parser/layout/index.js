@@ -2,12 +2,13 @@ import {
   normalizeCharacters,
   repairRecognitionErrors,
 } from '../text/normalize';
-import { groupIntoBlocks, joinFragments } from './blocks';
+import { groupIntoBlocks, joinFragments, joinStretchedProse } from './blocks';
 import { groupIntoRows, measureLines } from './geometry';
 import { removeMonthGrids } from './monthGrids';
 import { joinParagraphs } from './paragraphs';
 import { describeLine } from './roles';
 import { labelCaptionedValues, labelRowCells, zipLabelRuns } from './tables';
+import { joinWrappedLabels } from './wrappedLabels';
 
 const isValidFrame = frame =>
   [frame?.left, frame?.top, frame?.width, frame?.height].every(
@@ -47,8 +48,13 @@ export const readParagraphs = ({ rows, edgeLines }, languages, editText) => {
       }))
       .map(line => describeLine(line, languages))
       .filter(line => line.terms.length > 0);
+  const describedRows = joinStretchedProse(
+    removeMonthGrids(rows.map(describeLines)),
+  ).map(row =>
+    row.map(line => (line.isJoined ? describeLine(line, languages) : line)),
+  );
   const blocks = groupIntoBlocks(
-    labelRowCells(removeMonthGrids(rows.map(describeLines))),
+    labelRowCells(joinWrappedLabels(describedRows, languages)),
   );
   return [
     ...blocks.flatMap(block =>

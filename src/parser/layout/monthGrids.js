@@ -32,6 +32,16 @@ export const removeMonthGrids = rows => {
     }
   }
   closeRun();
+  // Skew can scatter the cells of a wide header over several rows.
+  const monthCells = rows
+    .flat()
+    .filter(line => isGridPart(line) && line.terms[0].tags.month);
+  if (
+    new Set(monthCells.map(line => line.terms[0].tags.month)).size >
+    MIN_GRID_CELL_COUNT
+  ) {
+    monthCells.forEach(line => gridLines.add(line));
+  }
   return rows
     .map(row => row.filter(line => !gridLines.has(line)))
     .filter(row => row.length > 0);

@@ -1,14 +1,15 @@
 import { containsTag, hasTag } from '../text/terms';
 import { isCapitalized, isUpperCase, LETTER } from '../text/tokenize';
-import { isQuantityUnit, isValueTerm, TOPIC_TAGS } from './roles';
+import { isQuantityUnit, isValueTerm, LABEL_END, TOPIC_TAGS } from './roles';
 
 const HYPHENATED_END = new RegExp(`[${LETTER}]-$`);
-const BULLET = /^[•·*+>■●-] /;
+const BULLET = /^([•·*+>■●-]|\d[.)]) /;
 const OPEN_END = /[,:;(/&-]$/;
 const CLOSED_END = /[.!?]$/;
 const MIN_PROSE_TERM_COUNT = 4;
+const MAX_LABEL_TERM_COUNT = 5;
 
-// A line cannot end with one of these words.
+// Words that cannot end a sentence, and words that cannot start one.
 const LEADING_TAGS = [
   'rangeTo',
   'and',
@@ -25,7 +26,6 @@ const LEADING_TAGS = [
   'lastFrost',
   'firstFrost',
 ];
-const DATE_LABEL_TAGS = ['bestBefore', 'packedFor', 'packed'];
 const TRAILING_TAGS = [
   'rangeTo',
   'and',
@@ -36,16 +36,18 @@ const TRAILING_TAGS = [
   'eachWay',
   'postfix',
 ];
+const DATE_LABEL_TAGS = ['bestBefore', 'packedFor', 'packed'];
 
 const startsWithLabel = ({ terms }) => {
-  const valueIndex = terms.findIndex(isValueTerm);
-  const lead = terms.slice(0, valueIndex < 0 ? 4 : valueIndex);
+  const endIndex = terms
+    .slice(0, MAX_LABEL_TERM_COUNT)
+    .findIndex(term => isValueTerm(term) || '.,:'.includes(term.text));
   return (
-    lead.some(term => term.text === ':') ||
-    (valueIndex > 0 &&
-      lead.length <= 3 &&
-      hasTag(lead[0], TOPIC_TAGS) &&
-      !lead[0].tags.postfix)
+    terms[endIndex]?.text === ':' ||
+    (endIndex > 0 &&
+      isValueTerm(terms[endIndex]) &&
+      hasTag(terms[0], TOPIC_TAGS) &&
+      !terms[0].tags.postfix)
   );
 };
 
@@ -53,33 +55,66 @@ const endsWithValue = ({ terms }) =>
   isValueTerm(terms.at(-1)) ||
   Boolean(terms.at(-1).tags.unit && terms.at(-2)?.kind === 'number');
 
-const isFunctionWord = term => hasTag(term, [...LEADING_TAGS, 'common']);
+const isLabelAndValue = (previous, line) =>
+  previous.role === 'label' && line.role === 'value';
+
+// The first word of `line` would not have fitted at the end of `previous`.
+const isFullLine = (previous, line, rightMargin) => {
+  if (
+    !previous.box ||
+    (previous.text.includes(':') &&
+      previous.terms.length <= MAX_LABEL_TERM_COUNT + 3)
+  ) {
+    return false;
+  }
+  const characterWidth = (line.box.right - line.box.left) / line.text.length;
+  const wordLength = line.text.split(' ')[0].length + 2;
+  return previous.box.right + wordLength * characterWidth > rightMargin;
+};
 
 // German nouns and text in capitals start with a capital in mid-sentence.
-const continuesProse = (previous, line) => {
+const continuesProse = (previous, line, rightMargin) => {
   const [first] = line.terms;
+  const lead = line.terms.slice(0, 3);
+  const isAllCapitals = isUpperCase(line.text);
   if (first.kind === 'word' && !isCapitalized(first.raw)) {
     return true;
   }
-  if (isUpperCase(line.text)) {
-    if (hasTag(first, TRAILING_TAGS)) {
-      return !startsWithLabel(line);
-    }
-  } else if (isFunctionWord(first)) {
-    return false;
-  }
-  if (previous.isLabelled || endsWithValue(previous)) {
-    return false;
-  }
-  const lead = line.terms.slice(0, 3);
-  if (previous.terms.at(-1).tags.common) {
+  if (isAllCapitals && hasTag(first, TRAILING_TAGS)) {
     return !startsWithLabel(line);
   }
+  const startsSentence =
+    !isAllCapitals &&
+    hasTag(first, [
+      ...LEADING_TAGS,
+      'common',
+      'sow',
+      'plant',
+      'thin',
+      'transplant',
+    ]);
+  if (startsSentence || previous.isLabelled) {
+    return false;
+  }
+  const isLong = previous.terms.length >= MIN_PROSE_TERM_COUNT;
+  const isFullProse = isLong && isFullLine(previous, line, rightMargin);
+  if (endsWithValue(previous)) {
+    return (
+      isFullProse &&
+      !lead.some(isQuantityUnit) &&
+      line.role !== 'label' &&
+      !startsWithLabel(line)
+    );
+  }
   return (
-    previous.terms.length >= MIN_PROSE_TERM_COUNT &&
-    line.role === 'value' &&
-    !containsTag(lead, ['indoor', 'outdoor']) &&
-    !lead.some(isQuantityUnit)
+    (previous.terms.at(-1).tags.common && !startsWithLabel(line)) ||
+    (isFullProse &&
+      !lead.some(term => term.text === ':' || isQuantityUnit(term)) &&
+      (line.role !== 'label' || CLOSED_END.test(line.text))) ||
+    (isLong &&
+      line.role === 'value' &&
+      !containsTag(lead, ['indoor', 'outdoor']) &&
+      !lead.some(isQuantityUnit))
   );
 };
 
@@ -93,12 +128,32 @@ const continuesAfterDot = (previous, line) => {
   );
 };
 
-const continuesLine = (previous, line) => {
+// "Days to harvest" after a number is a new label, and "cm deep" is not.
+const isWrappedAmount = line =>
+  !BULLET.test(line.text) &&
+  !line.isLabelled &&
+  !(
+    line.role === 'label' &&
+    line.terms[0].tags.unit === 'day' &&
+    isCapitalized(line.text)
+  );
+
+const continuesLine = (previous, line, rightMargin) => {
   const [last, first] = [previous.terms.at(-1), line.terms[0]];
-  if (BULLET.test(line.text) || line.isLabelled) {
+  if (
+    last.kind === 'number' &&
+    (first.tags.unit || first.tags.rangeTo) &&
+    !startsWithLabel(line)
+  ) {
+    return isWrappedAmount(line);
+  }
+  if (
+    line.isLabelled ||
+    (BULLET.test(line.text) && !hasTag(last, LEADING_TAGS))
+  ) {
     return false;
   }
-  if (previous.role === 'label' && line.role === 'value') {
+  if (isLabelAndValue(previous, line)) {
     return true;
   }
   if (CLOSED_END.test(previous.text)) {
@@ -114,10 +169,8 @@ const continuesLine = (previous, line) => {
     OPEN_END.test(previous.text) ||
     first.text === '(' ||
     (hasTag(last, DATE_LABEL_TAGS) && line.role === 'value') ||
-    (last.kind === 'number' &&
-      Boolean(first.tags.unit || first.tags.rangeTo)) ||
     (hasTag(last, LEADING_TAGS) && !endsWithValue(previous)) ||
-    continuesProse(previous, line)
+    continuesProse(previous, line, rightMargin)
   );
 };
 
@@ -129,22 +182,26 @@ const isBrokenWord = (previous, line) =>
 
 /** Joins the lines of a block into paragraphs: wrapped prose, or a label and value. */
 export const joinParagraphs = lines => {
+  const rightMargin = lines.reduce(
+    (right, { box }) => Math.max(right, box?.right ?? right),
+    -Infinity,
+  );
   const paragraphs = [];
   lines.forEach((line, index) => {
     const previous = lines[index - 1];
     const parts = paragraphs.at(-1);
     if (previous && isBrokenWord(previous, line)) {
       parts.push(parts.pop().slice(0, -1), line.text);
-    } else if (previous && continuesLine(previous, line)) {
-      const isNewValue =
-        previous.role === 'label' &&
-        line.role === 'value' &&
-        parts.length === 1 &&
-        !OPEN_END.test(previous.text) &&
-        !hasTag(previous.terms.at(-1), LEADING_TAGS);
-      parts.push(isNewValue ? ': ' : ' ', line.text);
-    } else {
+    } else if (!previous || !continuesLine(previous, line, rightMargin)) {
       paragraphs.push([line.text]);
+    } else if (
+      parts.length === 1 &&
+      isLabelAndValue(previous, line) &&
+      !hasTag(previous.terms.at(-1), LEADING_TAGS)
+    ) {
+      parts.push(parts.pop().replace(LABEL_END, ''), ': ', line.text);
+    } else {
+      parts.push(' ', line.text);
     }
   });
   return paragraphs.map(parts => parts.join(''));

@@ -2,6 +2,7 @@ import { containsTag, hasTag, isUnknownWord, readTerms } from '../text/terms';
 
 const MAX_LABEL_WORD_COUNT = 6;
 const ROMAN_NUMERAL = /^[IVX]+$/;
+export const LABEL_END = / ?[:?]$/;
 const STEP_NUMBER = /^\d[.)]? (?=[A-ZÀ-Þ][A-Za-zÀ-ÿ]{2})/;
 
 /** Keywords that name what a value is about. */
@@ -92,7 +93,7 @@ export const describeLine = (line, languages) => {
 /** Joins labels and their value into one line that needs no further context. */
 export const labelValue = (labels, value) => ({
   ...value,
-  text: `${labels.map(label => label.text.replace(/ ?:$/, '')).join(' ')}: ${value.text}`,
+  text: `${labels.map(label => label.text.replace(LABEL_END, '')).join(' ')}: ${value.text}`,
   terms: [...labels.flatMap(label => label.terms), ...value.terms],
   role: 'text',
   isLabelled: true,

@@ -1,5 +1,5 @@
 import { getOverlap, NEIGHBOUR_COUNT } from './geometry';
-import { isQuantityUnit, labelValue } from './roles';
+import { isQuantityUnit, isValueTerm, labelValue } from './roles';
 
 const findAlignedCell = (row, cell) =>
   row?.slice(0, NEIGHBOUR_COUNT).find(other => getOverlap(other, cell) > 0);
@@ -34,7 +34,8 @@ const pairCells = (rows, rowIndex) => {
       previous?.role === 'text' &&
       previous.terms.length <= 3 &&
       !previous.isLabelled &&
-      cell.role === 'value';
+      cell.role === 'value' &&
+      findAlignedCell(rows[rowIndex - 1], cell)?.role !== 'label';
     cells.push(isPair || isUnknownPair ? attachLabel(cells.pop(), cell) : cell);
   }
   return cells;
@@ -98,6 +99,7 @@ export const zipLabelRuns = lines => {
 
 const isBareValue = line =>
   line?.role === 'value' &&
+  isValueTerm(line.terms[0]) &&
   line.terms.length <= 6 &&
   !line.terms.some(isQuantityUnit);
 
@@ -108,7 +110,8 @@ export const labelCaptionedValues = lines => {
     let endIndex = index;
     while (
       isBareValue(lines[endIndex]) &&
-      lines[endIndex + 1]?.role === 'label'
+      lines[endIndex + 1]?.role === 'label' &&
+      !lines[endIndex + 1].text.includes(':')
     ) {
       endIndex += 2;
     }

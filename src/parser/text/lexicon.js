@@ -43,12 +43,16 @@ const getOrCreate = (map, key, createValue) => {
 const buildLexicon = () => {
   const trieByLanguage = new Map();
   const languagesByWord = new Map();
+  const monthByWord = new Map();
   const addPhrase = (language, phrase, tag, value) => {
     let node = getOrCreate(trieByLanguage, language, createNode);
     for (const { kind, text } of tokenize(phrase.replace(/\n/g, ' '))) {
       node = getOrCreate(node.children, text, createNode);
       if (kind === 'word') {
         getOrCreate(languagesByWord, text, () => new Set()).add(language);
+      }
+      if (tag === 'month') {
+        monthByWord.set(text, value);
       }
     }
     node.tags = { ...node.tags, [tag]: value };
@@ -60,7 +64,7 @@ const buildLexicon = () => {
       }
     }
   }
-  return { trieByLanguage, languagesByWord };
+  return { trieByLanguage, languagesByWord, monthByWord };
 };
 
 let lexicon;

@@ -3,7 +3,8 @@ const DOUBLE_QUOTES = /[“”„″«»]|['’′]{2}/g;
 const SINGLE_QUOTES = /[‘’‚′`´]/g;
 const DEGREE_SIGNS = /[º˚]/g;
 const VULGAR_FRACTIONS = /[¼-¾⅐-⅞]/g;
-const LIGATURES_AND_SIGNS = /[ﬀ-ﬄ℃℉Ⅰ-Ⅻ]/g;
+const LIGATURES_AND_SIGNS = /[ﬀ-ﬄĲĳ℃℉Ⅰ-Ⅻ]/g;
+const DOT_LEADER = /(?:[._·…] ?){4,}/g;
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTERS = /[\x00-\x09\x0b-\x1f]/g;
 const HORIZONTAL_SPACE = /[^\S\n]+/g;
@@ -21,6 +22,7 @@ export const normalizeCharacters = text =>
     .replace(VULGAR_FRACTIONS, fraction => ` ${fraction.normalize('NFKD')}`)
     .replace(/⁄/g, '/')
     .replace(/×/g, 'x')
+    .replace(DOT_LEADER, ': ')
     .replace(HORIZONTAL_SPACE, ' ')
     .trim();
 
@@ -32,7 +34,8 @@ const DIGIT_LIKE_RUN =
 const LONE_ONE_BEFORE_UNIT = /(^|[\s(:-])[lI|](?= ?(?:[cm]m|inch)\b|[/-]\d|")/g;
 const MISSING_LEADING_ZERO = /(^|[\s(:-])\.(?=\d)/g;
 const SPLIT_DECIMAL = /\b0([.,]) (?=\d)/g;
-const MISREAD_CENTIMETRES = /(\d ?)(?:crn|em|om|cni)\b/g;
+const MISREAD_CENTIMETRES = /(\d ?)(?:crn|[eo¢]c?m|cni)\b/g;
+const DIGIT_LETTER_WITH_CENTIMETRES = /\b([SlI])[ce]m\b/g;
 const MISREAD_DEGREE_SIGN = /(\d ?)["*'?o](?= ?[CF]\b)/g;
 const LOST_SPACE_BEFORE_CAPITAL = /([a-zà-ÿ]{2})(?=[A-Z][a-zà-ÿ]{2})/g;
 
@@ -61,6 +64,10 @@ export const repairRecognitionErrors = text =>
     .replace(MISREAD_ROMAN_NUMERAL, numeral => numeral.replace(/[1l|]/g, 'I'))
     .replace(DIGIT_LIKE_RUN, repairDigits)
     .replace(MISREAD_CENTIMETRES, '$1cm')
+    .replace(
+      DIGIT_LETTER_WITH_CENTIMETRES,
+      (match, letter) => `${DIGIT_BY_LETTER[letter]}cm`,
+    )
     .replace(LONE_ONE_BEFORE_UNIT, (match, boundary) => `${boundary}1`)
     .replace(MISSING_LEADING_ZERO, (match, boundary) => `${boundary}0.`)
     .replace(SPLIT_DECIMAL, '0$1')

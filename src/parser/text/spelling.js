@@ -1,5 +1,7 @@
+import { distance } from 'fastest-levenshtein';
 import { getLexicon } from './lexicon';
 
+const MIN_MONTH_LENGTH = 3;
 const MIN_CONFUSION_LENGTH = 4;
 const MIN_EDIT_LENGTH = 7;
 const MAX_WORD_LENGTH = 30;
@@ -24,6 +26,8 @@ const CONFUSIONS = [
   ['vv', 'w'],
   ['ii', 'u'],
   ['y', 'ij'],
+  ['u', 'ij'],
+  ['uj', 'ij'],
 ];
 
 const isKnownWord = word => getLexicon().languagesByWord.has(word);
@@ -64,14 +68,17 @@ const findSimilarWord = word => {
     .find(candidate => candidate?.[0] === word[0]);
 };
 
-const splitJoinedWords = (word, maxCount) => {
-  if (isKnownWord(word)) {
+const splitJoinedWords = (word, language, maxCount) => {
+  const isInLanguage = part =>
+    getLexicon().languagesByWord.get(part)?.has(language);
+  if (isInLanguage(word)) {
     return [word];
   }
   for (let index = word.length - 2; maxCount > 1 && index >= 2; index -= 1) {
     const head = word.slice(0, index);
     const tail =
-      isKnownWord(head) && splitJoinedWords(word.slice(index), maxCount - 1);
+      isInLanguage(head) &&
+      splitJoinedWords(word.slice(index), language, maxCount - 1);
     if (tail) {
       return [head, ...tail];
     }
@@ -79,31 +86,53 @@ const splitJoinedWords = (word, maxCount) => {
   return null;
 };
 
-const correctWord = word => {
-  const confusedWord = findConfusedWord(word);
-  if (confusedWord || word.length < MIN_EDIT_LENGTH) {
-    return [confusedWord ?? word];
+const correctWord = (word, language) => {
+  const knownWord =
+    findConfusedWord(word) ??
+    (word.length >= MIN_EDIT_LENGTH ? findSimilarWord(word) : null);
+  if (knownWord) {
+    return [knownWord];
   }
-  const similarWord = findSimilarWord(word);
-  if (similarWord) {
-    return [similarWord];
-  }
-  const parts = splitJoinedWords(word, MAX_JOINED_WORD_COUNT);
-  return parts?.some(part => part.length > MIN_CONFUSION_LENGTH)
+  const parts = splitJoinedWords(word, language, MAX_JOINED_WORD_COUNT);
+  return parts?.some(part => part.length >= MIN_CONFUSION_LENGTH)
     ? parts
-    : [word];
+    : null;
+};
+
+const getMonth = word => getLexicon().monthByWord.get(word);
+
+// Across a dash from a month, a word that is one letter off is a month too.
+const correctMonth = (tokens, index) => {
+  const { text } = tokens[index];
+  const isInRange = [-1, 1].some(
+    step =>
+      tokens[index + step]?.text === '-' &&
+      getMonth(tokens[index + 2 * step]?.text),
+  );
+  if (!isInRange || text.length < MIN_MONTH_LENGTH || getMonth(text)) {
+    return null;
+  }
+  const similarWords = [...getLexicon().monthByWord.keys()].filter(
+    word => distance(word, text) === 1,
+  );
+  const isUnambiguous =
+    !isKnownWord(text) && new Set(similarWords.map(getMonth)).size === 1;
+  const word = isUnambiguous ? similarWords[0] : findConfusedWord(text);
+  return getMonth(word) ? [word] : null;
 };
 
 /** Replaces each misread or run-together word by the known words it stands for. */
-export const correctSpelling = tokens =>
-  tokens.flatMap(token => {
+export const correctSpelling = (tokens, language) =>
+  tokens.flatMap((token, index) => {
     const { kind, text } = token;
-    const isCandidate =
-      kind === 'word' &&
-      text.length >= MIN_CONFUSION_LENGTH &&
-      text.length <= MAX_WORD_LENGTH &&
-      !isKnownWord(text);
-    return isCandidate
-      ? correctWord(text).map(word => ({ ...token, text: word }))
-      : token;
+    if (kind !== 'word' || text.length > MAX_WORD_LENGTH) {
+      return token;
+    }
+    const isMisread = text.length >= MIN_CONFUSION_LENGTH && !isKnownWord(text);
+    const words =
+      correctMonth(tokens, index) ??
+      (isMisread ? correctWord(text, language) : null);
+    return (
+      words?.map(word => ({ ...token, text: word, isCorrected: true })) ?? token
+    );
   });

@@ -89,9 +89,9 @@ const isAbbreviationDot = (term, previous, next) =>
  * languages of `text`.
  */
 export const readTerms = (text, packetLanguages = Object.keys(LANGUAGES)) => {
-  const tokens = correctSpelling(tokenize(text));
-  const votes = countVotes(tokens);
   const [packetLanguage] = packetLanguages;
+  const tokens = correctSpelling(tokenize(text), packetLanguage);
+  const votes = countVotes(tokens);
   votes.set(packetLanguage, votes.get(packetLanguage) + PACKET_LANGUAGE_VOTE);
   const languages = listPresentLanguages(
     sortByVotes(packetLanguages, votes),
@@ -112,6 +112,7 @@ export const readTerms = (text, packetLanguages = Object.keys(LANGUAGES)) => {
       text: token.text,
       raw: text.slice(token.start, end),
       start: token.start,
+      isCorrected: token.isCorrected ?? false,
       end,
       tags: match?.tags ?? TAGS_BY_MARK.get(token.text) ?? NO_TAGS,
     });

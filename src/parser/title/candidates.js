@@ -19,7 +19,7 @@ const TRAILING_PRICE = /\s(?:[£$€] ?[\d.,]+|[\d.,]+ ?€)$/;
 const WORD_OF_THREE_LETTERS = new RegExp(`[${LETTER}]{3}`);
 const STRAY_EDGES = new RegExp(`^[^${LETTER}\\d"']+|[^${LETTER}\\d"'.]+$`, 'g');
 const LATIN_BINOMIAL =
-  /^[A-Z][a-z]+(?:a|um|us|is|on|ia|x) (?:x )?[a-z]+(?:a|um|us|is|ens|ans|ii|ae|or|oides)\b/;
+  /^[A-Z][a-z]+(?:a|um|us|is|ys|on|x) (?:x )?[a-z]+(?:a|um|us|is|ens|ans|ii|ae|or|oides)\b/;
 const INSTRUCTION_TAGS = [
   'sow',
   'harvest',
@@ -112,6 +112,7 @@ const isSlogan = (text, words, languages) => {
 
 const isFiller = term =>
   hasTag(term, [
+    'month',
     'descriptor',
     'type',
     'company',
@@ -137,7 +138,10 @@ const isFiller = term =>
   ]);
 
 const describePart = (text, line, languages) => {
-  const terms = readTerms(text, languages);
+  // A name is no misspelt keyword: "Bloomwell" is not "bloom well".
+  const terms = readTerms(text, languages).map(term =>
+    term.isCorrected ? { ...term, tags: {} } : term,
+  );
   const words = terms.filter(term => term.kind === 'word');
   const mentions = findCropMentions(text);
   const quoted = QUOTED_TEXT.exec(text);
@@ -196,9 +200,7 @@ const joinWrappedTitle = (previous, line) => {
   const text = `${previous.text} ${line.text}`;
   const spansBothLines = findCropMentions(text).some(
     ({ startIndex, endIndex, isExact }) =>
-      isExact &&
-      startIndex < previous.text.length &&
-      endIndex > previous.text.length + 1,
+      isExact && startIndex < previous.text.length && endIndex === text.length,
   );
   const isSimilar =
     !line.fontSize ||

@@ -1,5 +1,6 @@
 import { pickBest } from '../sentences';
-import { countWords, listCandidates } from './candidates';
+import { findBrand } from './brand';
+import { listCandidates } from './candidates';
 import { findCropTitle, findUnknownTitle, isPlainPhrase } from './name';
 import { formatName, formatProperName } from './spelling';
 import {
@@ -9,7 +10,6 @@ import {
 } from './variety';
 
 const BACK_TITLE_LINE_COUNT = 3;
-const MAX_BRAND_WORD_COUNT = 5;
 
 const findLatinCrop = candidates => {
   const crops = candidates.find(
@@ -30,7 +30,7 @@ const findFrontTitle = (candidates, lines, language) => {
     cropTitle &&
     unknownTitle &&
     (cropTitle.isInProse ||
-      (cropTitle.candidate.isSlogan &&
+      ((cropTitle.candidate.isSlogan || cropTitle.isCategory) &&
         cropTitle.candidate.fontSize < unknownTitle.candidate.fontSize / 2));
   return { cropTitle: isSmallPrint ? null : cropTitle, unknownTitle };
 };
@@ -60,27 +60,6 @@ const readNameAndVariety = (title, candidates) => {
         parts: [],
       }
     : { name, variety: leadingText, parts: [] };
-};
-
-const findBrand = (candidates, languages) => {
-  const brands = candidates.flatMap((candidate, index) => {
-    const [first, second] = candidate.terms;
-    const hasByline = first.tags.byline && second && first.raw === first.text;
-    const isBrand =
-      countWords(candidate.text) <= MAX_BRAND_WORD_COUNT &&
-      ((candidate.isCompany && !candidate.isSlogan) ||
-        (isPlainPhrase(candidate) &&
-          !candidate.isSlogan &&
-          candidate.mentions.length === 0));
-    const text = hasByline
-      ? candidate.text.slice(second.start)
-      : candidate.text;
-    const weight =
-      (candidate.isCompany || hasByline ? 2 : 1) * (index === 0 ? 1.2 : 1);
-    return isBrand ? [{ text, rank: (candidate.fontSize ?? 1) * weight }] : [];
-  });
-  const brand = pickBest(brands);
-  return brand && formatProperName(brand.text, languages);
 };
 
 const findBackTitle = (backLines, languages) => {
@@ -153,7 +132,10 @@ export const extractTitle = (frontLines, backLines, languages) => {
     crop,
     printedType:
       otherCandidates
-        .filter(candidate => candidate.isFiller)
+        .filter(
+          candidate =>
+            candidate.terms.every(term => term.tags.type) || candidate.isFiller,
+        )
         .flatMap(candidate => candidate.terms)
         .find(term => term.tags.type)?.tags.type ?? null,
   };

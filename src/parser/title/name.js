@@ -108,12 +108,13 @@ const toCropTitle = (candidate, index, language) => {
   const isWholeLine = countWords(parts.name) === countWords(candidate.text);
   const isInProse =
     candidate.isSlogan && mention.startIndex > 0 && !isCapitalized(parts.name);
+  const isCategory = candidate.terms.every(term => term.tags.type);
   const weight =
     (isWholeLine ? 1 : 0.55) *
     (mention.isExact ? 1 : 0.75) *
     (mention.startIndex === 0 ? 1 : 0.9) *
     (candidate.isCompany && !isWholeLine ? 0.6 : 1) *
-    (candidate.terms.every(term => term.tags.type) ? 0.4 : 1) *
+    (isCategory ? 0.4 : 1) *
     (candidate.isSlogan ? 0.8 : 1) *
     (isInProse ? 0.3 : 1);
   // The first of several languages wins, even if it measures slightly smaller.
@@ -121,7 +122,14 @@ const toCropTitle = (candidate, index, language) => {
     (candidate.fontSize ?? 1) *
     weight *
     (candidate.fontSize ? 0.94 : 0.88) ** Math.min(index, 6);
-  return { ...parts, candidate, crop: mention.crop, isInProse, rank };
+  return {
+    ...parts,
+    candidate,
+    crop: mention.crop,
+    isInProse,
+    isCategory,
+    rank,
+  };
 };
 
 /** Finds the title that names a crop of the catalogue, or null. */

@@ -1,22 +1,19 @@
-import { skipTerms } from '../text/terms';
+import { hasTag, skipTerms } from '../text/terms';
 
 const FRACTION_DENOMINATORS = [2, 3, 4, 8, 16, 32];
 // "a" is "à" in a text that is too short to reveal its language.
 const RANGE_TEXTS = ['/', '~', 'a'];
 const THOUSANDS = /^[1-9]\d?[.,]\d{3}$/;
 const SPACED_THOUSANDS = /^(\d\d? 000|1 \d00)$/;
-const INCH_FOLLOWERS = [
+const LENGTH_FOLLOWERS = [
   'depth',
   'spacing',
   'rowSpacing',
   'plantSpacing',
   'eachWay',
   'size',
-  'rangeTo',
-  'and',
-  'or',
-  'row',
 ];
+const INCH_FOLLOWERS = [...LENGTH_FOLLOWERS, 'rangeTo', 'and', 'or', 'row'];
 
 const toNumber = ({ text }) =>
   Number(
@@ -34,7 +31,7 @@ const isInchAbbreviation = (terms, index) => {
       next.kind === 'mark' ||
       next.start - terms[index].end > 1 ||
       ['x', 'of', 'in'].includes(next.text) ||
-      INCH_FOLLOWERS.some(tag => next.tags[tag]))
+      hasTag(next, INCH_FOLLOWERS))
   );
 };
 
@@ -42,6 +39,14 @@ const isInchAbbreviation = (terms, index) => {
 const readUnit = (terms, startIndex) => {
   const index = startIndex + (terms[startIndex]?.text === '-' ? 1 : 0);
   const term = terms[index];
+  // An inch mark is often recognized as a degree sign.
+  if (
+    term?.text === '°' &&
+    terms[index + 1] &&
+    hasTag(terms[index + 1], LENGTH_FOLLOWERS)
+  ) {
+    return { unit: 'in', endIndex: index + 1 };
+  }
   const isUnit =
     term?.tags.unit && (term.text !== 'in' || isInchAbbreviation(terms, index));
   return isUnit ? { unit: term.tags.unit, endIndex: index + 1 } : null;

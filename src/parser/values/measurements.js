@@ -97,17 +97,20 @@ const readSingleSystem = (terms, index, defaultUnit) => {
     : length;
 };
 
+const isMetric = ({ unit }) => METRIC_UNITS.includes(unit);
+
 // Recognition garbles small fractions: `1cm (½")` becomes `1cm (%")`.
 const skipMisreadInches = (terms, index) => {
   const group = terms.slice(index, index + MAX_MISREAD_TERM_COUNT);
   const closingIndex = group.findIndex(term => term.text === ')');
   const isInches =
     group[0]?.text === '(' &&
-    /^("|'|.?in)$/.test(group[closingIndex - 1]?.text);
+    closingIndex > 0 &&
+    group
+      .slice(1, closingIndex)
+      .every(term => term.raw.length <= 3 && !isMetric(term.tags));
   return isInches ? index + closingIndex + 1 : index;
 };
-
-const isMetric = ({ unit }) => METRIC_UNITS.includes(unit);
 
 /**
  * Reads the length, temperature, duration or quantity at `terms[index]`, or null.
@@ -126,7 +129,9 @@ export const readMeasurement = (terms, index, defaultUnit = null) => {
   const second =
     secondIndex > first.endIndex && readSingleSystem(terms, secondIndex, null);
   if (second?.kind !== first.kind || isMetric(first) === isMetric(second)) {
-    return { ...first, endIndex: skipMisreadInches(terms, first.endIndex) };
+    return first.kind === 'length'
+      ? { ...first, endIndex: skipMisreadInches(terms, first.endIndex) }
+      : first;
   }
   return {
     ...(isMetric(first) ? first : second),

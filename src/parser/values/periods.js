@@ -2,7 +2,6 @@ import { ALL_MONTHS, expandMonthRange, shiftMonth } from '../../utils/months';
 import { hasTag, isUnknownWord, skipTerms } from '../text/terms';
 
 const ROMAN_MONTHS = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
-const ROMAN_LIKE = /^[IVXlHivx]{1,4}$/;
 const MONTH_NUMBER_LIST = /^(0?[1-9]|1[0-2])(,(0?[1-9]|1[0-2]))?$/;
 const DAY_OF_MONTH = /^(0?[1-9]|[12]\d|3[01])$/;
 const DAY_AND_MONTH = /^[0-3]?\d\.(0?[1-9]|1[0-2])$/;
@@ -13,12 +12,17 @@ const MAX_CHAIN_LENGTH = 5;
 const ICE_SAINTS_MONTH = 5;
 const MONTHS_PER_SEASON = 3;
 
-const readRomanMonth = ({ raw }) =>
-  ROMAN_LIKE.test(raw)
-    ? ROMAN_MONTHS.indexOf(
-        raw.replace(/l/g, 'I').replace(/H/g, 'II').toUpperCase(),
-      ) + 1
-    : 0;
+const readRomanMonth = (terms, index) => {
+  const { raw } = terms[index];
+  const isInRange = [terms[index - 1], terms[index + 1]].some(
+    term => term?.text === '-',
+  );
+  // Recognition merges strokes into letters, which only a range tells from a word.
+  const numeral = isInRange
+    ? raw.replace(/[lT]/g, 'I').replace(/[HUN]/g, 'II')
+    : raw;
+  return ROMAN_MONTHS.indexOf(numeral.toUpperCase()) + 1;
+};
 
 const readNumericPoint = (terms, index) => {
   const term = terms[index];
@@ -32,7 +36,7 @@ const readNumericPoint = (terms, index) => {
   }
   const months = MONTH_NUMBER_LIST.test(term.text)
     ? term.text.split(',').map(Number)
-    : [readRomanMonth(term)];
+    : [readRomanMonth(terms, index)];
   const endIndex = index + (terms[index + 1]?.text === '.' ? 2 : 1);
   const isRange = terms[endIndex]?.tags.rangeTo;
   return months[0]
