@@ -1,7 +1,7 @@
 import SystemPicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { toCalendarDate, toClockTime, toLocalInstant } from '../utils/dates';
@@ -22,35 +22,39 @@ const formatValue = (mode, instant) =>
 
 // The library's Android component resets the open dialog whenever a callback's
 // identity changes, so the dialog is opened once, on mount.
-const DialogPicker = props => {
-  const latestProps = useRef(props);
-
-  useEffect(() => {
-    latestProps.current = props;
+const DialogPicker = ({ onChange, onClose, ...props }) => {
+  const closePicker = useEffectEvent(() => onClose());
+  const confirmInstant = useEffectEvent(instant => {
+    onChange(formatValue(props.mode, instant));
+    onClose();
   });
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...getPickerOptions(props),
+      is24Hour: device.uses24HourClock(),
+      onValueChange: (event, instant) => confirmInstant(instant),
+      onDismiss: () => closePicker(),
+      onError: () => closePicker(),
+    }),
+  );
 
   useEffect(() => {
-    const { mode } = latestProps.current;
-    const closePicker = () => latestProps.current.onClose();
-    DateTimePickerAndroid.open({
-      ...getPickerOptions(latestProps.current),
-      is24Hour: device.uses24HourClock(),
-      onValueChange: (event, instant) => {
-        latestProps.current.onChange(formatValue(mode, instant));
-        closePicker();
-      },
-      onDismiss: closePicker,
-      onError: closePicker,
-    });
+    openDialog();
     return () => {
-      DateTimePickerAndroid.dismiss(mode);
+      DateTimePickerAndroid.dismiss(props.mode);
     };
-  }, []);
+  }, [props.mode]);
 
   return null;
 };
 
 const InlinePicker = ({ label, language, onChange, ...props }) => {
+  // The wheel reports only changes, so its start value could not be chosen.
+  const reportValue = useEffectEvent(() => onChange(props.value));
+  useEffect(() => {
+    reportValue();
+  }, []);
+
   // An explicit locale would override the device's region and clock format.
   const isDeviceLanguage = device.getLanguageTags()[0].startsWith(language);
 

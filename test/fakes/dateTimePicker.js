@@ -1,4 +1,4 @@
-import { createElement } from 'react';
+import { createElement, useEffect, useEffectEvent } from 'react';
 
 const VALUE_PATTERNS = {
   date: /^\d{4}-\d{2}-\d{2}$/,
@@ -13,6 +13,12 @@ const assertValue = (mode, value) => {
 
 const Picker = ({ mode, value, minimumDate, maximumDate, label, onChange }) => {
   assertValue(mode, value);
+
+  // Like the iOS picker, it reports the value that it opens on.
+  const reportValue = useEffectEvent(() => onChange(value));
+  useEffect(() => {
+    reportValue();
+  }, []);
 
   const selectValue = nextValue => {
     assertValue(mode, nextValue);

@@ -10,6 +10,7 @@ const createPicker = props => (
     value="2027-03-14"
     label="Sowing date"
     language="en"
+    onChange={jest.fn()}
     {...props}
   />
 );
@@ -30,7 +31,15 @@ describe('on iOS', () => {
       nativeEvent: { timestamp: new Date(2027, 3, 2, 23, 30).getTime() },
     });
 
-    expect(onChange).toHaveBeenCalledWith(expected);
+    expect(onChange).toHaveBeenLastCalledWith(expected);
+  });
+
+  test('the start value is reported once, on mount', () => {
+    const onChange = jest.fn();
+    render(createPicker({ onChange }));
+    screen.rerender(createPicker({ onChange, value: '2027-03-15' }));
+
+    expect(onChange.mock.calls).toEqual([['2027-03-14']]);
   });
 
   test('the range includes its first and last day', () => {
