@@ -1,8 +1,9 @@
 const TRAY_ID = 'notification-tray';
 
 const STYLES = {
-  tray: `position: fixed; top: 8px; left: 8px; right: 8px; z-index: 100000;
-    display: grid; gap: 6px; font: 14px/1.35 system-ui, sans-serif;`,
+  tray: `position: fixed; left: 8px; right: 8px; z-index: 100000;
+    top: calc(8px + env(safe-area-inset-top));
+    display: grid; gap: 6px; font: 14px/1.35 Roboto, system-ui, sans-serif;`,
   card: `display: flex; align-items: flex-start; border-radius: 20px;
     background: #f4f4f6; color: #1c1c1e; box-shadow: 0 8px 28px #0005;`,
   content: `all: unset; flex: 1; min-width: 0; display: grid; gap: 2px;

@@ -1,7 +1,7 @@
 // The rows of the Calendar's lists. Each has a unique `key` and a `type`.
 import { getYear } from '../utils/dates';
 import { isInStock } from '../utils/packets';
-import { groupPlansBy, isOverdue, isPlanned } from './planDates';
+import { groupPlansBy, isPlanned } from './planDates';
 import { getMethodsInSeason } from './sowingWindows';
 
 const isSowing = plan => plan.status !== 'skipped';
@@ -14,9 +14,9 @@ export const getPlansInPeriod = (plans, period) =>
 
 const toPlanRow = plan => ({ key: plan.id, type: 'plan', plan });
 
-const buildPlanSection = (heading, plans) =>
+const buildPlanSection = (key, type, plans) =>
   plans.length > 0
-    ? [{ ...heading, count: plans.length }].concat(plans.map(toPlanRow))
+    ? [{ key, type, count: plans.length }].concat(plans.map(toPlanRow))
     : [];
 
 const buildWindowSection = (section, packets) =>
@@ -37,34 +37,30 @@ const buildWindowSection = (section, packets) =>
  * `plansByDate` is a Map in date order.
  */
 export const buildMonthRows = ({ plansByDate, packets, yearMonth, today }) => {
-  const overduePlans = [];
-  const upcomingSections = [];
-  const pastSections = [];
+  const pastPlanGroups = [];
+  const dateSections = [];
   plansByDate.forEach((plans, date) => {
     if (date < today) {
-      overduePlans.push(plans.filter(isPlanned));
-    }
-    if (date.startsWith(yearMonth)) {
-      (date < today ? pastSections : upcomingSections).push(
-        buildPlanSection(
-          { key: date, type: 'dateHeading' },
-          plans.filter(plan => !isOverdue(plan, today)),
-        ),
-      );
+      pastPlanGroups.push(plans);
+    } else if (date.startsWith(yearMonth)) {
+      dateSections.push(buildPlanSection(date, 'dateHeading', plans));
     }
   });
-  const isMonthEmpty = upcomingSections.length + pastSections.length === 0;
+  const pastPlans = pastPlanGroups.flat();
+  const monthPastPlans = getPlansInPeriod(pastPlans, yearMonth);
+  const isMonthEmpty = dateSections.length + monthPastPlans.length === 0;
   const stock = packets.filter(isInStock);
   const isInSeason = packet => getMethodsInSeason(packet, yearMonth).length > 0;
 
   return [
-    buildPlanSection(
-      { key: 'overdue', type: 'overdueHeading' },
-      overduePlans.flat(),
-    ),
+    buildPlanSection('overdue', 'planHeading', pastPlans.filter(isPlanned)),
     isMonthEmpty ? [{ key: 'empty', type: 'empty' }] : [],
-    ...upcomingSections,
-    ...pastSections,
+    ...dateSections,
+    buildPlanSection(
+      'past',
+      'planHeading',
+      monthPastPlans.filter(plan => !isPlanned(plan)),
+    ),
     buildWindowSection('inSeason', stock.filter(isInSeason)),
     buildWindowSection(
       'outOfSeason',

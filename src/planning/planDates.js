@@ -11,8 +11,6 @@ export const isPlannableDate = (date, today) =>
 
 export const isPlanned = plan => plan.status === 'planned';
 
-export const isOverdue = (plan, today) => isPlanned(plan) && plan.date < today;
-
 export const getLaterDate = (first, second) =>
   first > second ? first : second;
 
@@ -43,8 +41,8 @@ export const groupPlansByDate = plans => {
 
 /** Returns 'overdue' or 'due' for such a plan, else its status. */
 export const getPlanState = (plan, today) => {
-  if (isOverdue(plan, today)) {
-    return 'overdue';
+  if (!isPlanned(plan) || plan.date > today) {
+    return plan.status;
   }
-  return isPlanned(plan) && plan.date === today ? 'due' : plan.status;
+  return plan.date === today ? 'due' : 'overdue';
 };

@@ -1,17 +1,9 @@
-import { addMonths, getYearMonth } from '../utils/dates';
-import { getSowingMonths } from '../utils/packets';
-import {
-  getEarlierDate,
-  getLastPlanDate,
-  getLaterDate,
-  groupPlansBy,
-  isPlanned,
-} from './planDates';
+import { getYearMonth } from '../utils/dates';
+import { getEarlierDate, getLastPlanDate, getLaterDate } from './planDates';
 import { findSowingWindow } from './sowingWindows';
 
 // Where both windows are open, sowing outdoors saves transplanting.
 const METHODS_BY_PREFERENCE = ['outdoor', 'indoor'];
-const SEASON_LENGTH_MONTHS = 6;
 
 const findEarliestSowing = (packet, methods, settings, fromDate) => {
   let earliest = null;
@@ -49,32 +41,4 @@ export const suggestSowing = (packet, { settings, today, method, month }) => {
   return earliest && earliest.date <= lastDate
     ? earliest
     : { date: fromDate, method: earliest?.method ?? methods[0] };
-};
-
-// A skipped sowing, or one done in an earlier season, does not count.
-const findExistingPlan = (plans, suggestedDate) => {
-  const seasonStartDate = addMonths(suggestedDate, -SEASON_LENGTH_MONTHS);
-  return (
-    plans.find(isPlanned) ??
-    plans.find(plan => plan.status === 'done' && plan.date > seasonStartDate) ??
-    null
-  );
-};
-
-/**
- * Returns one `{packet, date, method, hasWindow, existingPlan, isSelected}` for
- * each of `packets`, in their order. A packet starts selected when it has a
- * sowing window and no plan for this season.
- */
-export const suggestSeason = (packets, plans, { settings, today }) => {
-  const plansByPacketId = groupPlansBy(plans, 'packetId');
-  return packets.map(packet => {
-    const { date, method } = suggestSowing(packet, { settings, today });
-    const hasWindow = getSowingMonths(packet, method).length > 0;
-    const existingPlan = plansByPacketId.has(packet.id)
-      ? findExistingPlan(plansByPacketId.get(packet.id), date)
-      : null;
-    const isSelected = hasWindow && !existingPlan;
-    return { packet, date, method, hasWindow, existingPlan, isSelected };
-  });
 };

@@ -1,4 +1,5 @@
-import { suggestSeason, suggestSowing } from '../../src/planning/suggestions';
+import { suggestSeason } from '../../src/planning/seasonSuggestions';
+import { suggestSowing } from '../../src/planning/suggestions';
 import { buildPacket, buildPlan, FROST_DATES, FROST_PACKET } from './builders';
 
 const PEA = buildPacket({
@@ -71,6 +72,27 @@ describe('suggestSeason', () => {
     const plans = [buildPlan({ packetId: 'pea', status, date })];
 
     expect(suggestSeason([PEA], plans, context)[0].isSelected).toBe(expected);
+  });
+
+  const getDates = (packets, today) =>
+    suggestSeason(packets, [], { ...context, today }).map(({ date }) => date);
+
+  test('spreads packets over the first Saturdays of their window', () => {
+    expect(getDates(Array(5).fill(PEA), '2027-01-10')).toEqual([
+      '2027-02-06',
+      '2027-02-13',
+      '2027-02-20',
+      '2027-02-27',
+      '2027-02-06',
+    ]);
+  });
+
+  test('suggests today when the window ends before Saturday', () => {
+    expect(getDates([PEA], '2027-06-28')).toEqual(['2027-06-28']);
+  });
+
+  test('suggests the first day of a frost window', () => {
+    expect(getDates([FROST_PACKET], '2027-01-10')).toEqual(['2027-03-17']);
   });
 
   test('leaves a packet without a window unselected', () => {

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlanSheet } from '../../context/PlanSheetProvider';
 import { useToday } from '../../context/TodayProvider';
-import { isOverdue } from '../../planning/planDates';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { getPacketTitle } from '../../utils/packets';
 import { joinDetails } from '../../utils/text';
@@ -46,7 +45,7 @@ const PlanCard = ({ plan, packet, showsPacket }) => {
           <PacketSummary packet={packet}>
             <PlanDetails
               text={joinDetails([
-                isOverdue(plan, today) && formatPlanDate(plan.date),
+                plan.date < today && formatPlanDate(plan.date),
                 details,
               ])}
               badges={badges}

@@ -1,20 +1,17 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isPlanned } from '../../planning/planDates';
 import { formatPlanList } from '../../planning/planText';
 import { selectPacketEntities } from '../../store';
 import { selectPlansByDate } from '../../store/planningSelectors';
-import { SPACING } from '../../theme';
 import AppText from '../AppText';
+import FieldRow from '../FieldRow';
 import FormTextField from '../FormTextField';
 import SheetScrollView from '../SheetScrollView';
 import PacketField from './PacketField';
 import SowingFields from './SowingFields';
 import { NOTE_MAX_LENGTH, QUANTITY_MAX_LENGTH } from './usePlanForm';
-
-const MIN_COLUMN_WIDTH = 150;
 
 /** The fields of a plan. `onChange(values)` receives a new method or date. */
 const PlanForm = ({
@@ -26,7 +23,6 @@ const PlanForm = ({
   onPacketPress,
 }) => {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const { errors } = useFormState({ control });
   const [packetId, method, date] = useWatch({
     control,
@@ -41,10 +37,15 @@ const PlanForm = ({
     plan => packetsById[plan.packetId].name,
     t,
   );
-  const columnStyle = [
-    styles.column,
-    { flexBasis: MIN_COLUMN_WIDTH * fontScale },
-  ];
+  const quantityField = (
+    <FormTextField
+      control={control}
+      name="quantity"
+      label={t('calendar.form.quantity')}
+      placeholder={t('calendar.form.quantityPlaceholder')}
+      maxLength={QUANTITY_MAX_LENGTH}
+    />
+  );
 
   return (
     <SheetScrollView>
@@ -66,17 +67,14 @@ const PlanForm = ({
         onMethodChange={value => onChange({ method: value })}
         onDateChange={value => onChange({ date: value })}
       />
-      <View style={styles.columns}>
-        <FormTextField
-          control={control}
-          name="quantity"
-          label={t('calendar.form.quantity')}
-          placeholder={t('calendar.form.quantityPlaceholder')}
-          maxLength={QUANTITY_MAX_LENGTH}
-          style={columnStyle}
-        />
-        {repeatField && <View style={columnStyle}>{repeatField}</View>}
-      </View>
+      {repeatField ? (
+        <FieldRow>
+          {quantityField}
+          {repeatField}
+        </FieldRow>
+      ) : (
+        quantityField
+      )}
       {Boolean(repeatSummary) && (
         <AppText variant="caption" color="textSecondary">
           {repeatSummary}
@@ -92,10 +90,5 @@ const PlanForm = ({
     </SheetScrollView>
   );
 };
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  column: { flexGrow: 1, flexShrink: 1 },
-});
 
 export default PlanForm;

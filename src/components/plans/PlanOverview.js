@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isPlanned } from '../../planning/planDates';
 import { SPACING } from '../../theme';
 import { joinDetails } from '../../utils/text';
@@ -41,7 +41,14 @@ const PlanOverview = ({
           )}
         </PacketSummary>
       </Card>
-      {Boolean(plan.note) && <AppText>{plan.note}</AppText>}
+      {Boolean(plan.note) && (
+        <View style={styles.note}>
+          <AppText variant="label" color="textSecondary">
+            {t('calendar.form.note')}
+          </AppText>
+          <AppText selectable>{plan.note}</AppText>
+        </View>
+      )}
       <RowGroup>
         <MenuRow
           icon="calendar-outline"
@@ -68,6 +75,7 @@ const PlanOverview = ({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: SPACING.gap },
+  note: { gap: 2, paddingHorizontal: SPACING.card },
 });
 
 export default PlanOverview;

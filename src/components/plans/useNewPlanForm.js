@@ -9,13 +9,14 @@ import { usePlanForm } from './usePlanForm';
 
 /**
  * Returns the form of a new plan from the options of `openNewPlan`. Until the
- * grower chooses a date, it follows the window of the packet and method.
+ * grower chooses them, the date and method follow the packet's windows.
  */
 export const useNewPlanForm = defaults => {
   const store = useStore();
   const today = useToday();
   const settings = useSelector(selectSettings);
   const [chosenDate, setChosenDate] = useState(defaults.date);
+  const [chosenMethod, setChosenMethod] = useState();
 
   const suggestValues = (packet, method) => {
     if (packet && !chosenDate) {
@@ -48,9 +49,8 @@ export const useNewPlanForm = defaults => {
   const sowing = { date, method, intervalWeeks };
 
   const changeValues = values => {
-    if (values.date) {
-      setChosenDate(values.date);
-    }
+    setChosenDate(values.date ?? chosenDate);
+    setChosenMethod(values.method ?? chosenMethod);
     form.changeValues(
       values.method ? suggestValues(packet, values.method) : values,
     );
@@ -65,6 +65,9 @@ export const useNewPlanForm = defaults => {
       : [date],
     changeValues,
     selectPacket: selected =>
-      form.changeValues({ packetId: selected.id, ...suggestValues(selected) }),
+      form.changeValues({
+        packetId: selected.id,
+        ...suggestValues(selected, chosenMethod),
+      }),
   };
 };

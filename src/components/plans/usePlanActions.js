@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 import { useToast } from '../../context/ToastProvider';
+import { usePacketActions } from '../../hooks/usePacketActions';
 import { getShiftUpdates } from '../../planning/succession';
 import { requestNotificationsOnce } from '../../reminders/notificationThunks';
 import { useNotificationStatus } from '../../reminders/useNotificationStatus';
@@ -8,14 +9,10 @@ import {
   createPlans,
   deletePlans,
   selectPacketById,
-  updatePacket,
   updatePlans,
 } from '../../store';
 import { isInStock } from '../../utils/packets';
 import { usePlanDateFormat } from './usePlanDateFormat';
-
-const getPlanFields = ({ id, userId, createdAt, updatedAt, ...fields }) =>
-  fields;
 
 const getRevertingUpdate = (plan, changes) => ({
   id: plan.id,
@@ -31,19 +28,13 @@ export const usePlanActions = () => {
   const dispatch = useDispatch();
   const showToast = useToast();
   const { formatPlanDate } = usePlanDateFormat();
+  const { markUsedUp } = usePacketActions();
   const { enableNotifications } = useNotificationStatus();
 
   const getUndoAction = undoingAction => ({
     label: t('common.undo'),
     onPress: () => dispatch(undoingAction),
   });
-
-  const markUsedUp = packetId => {
-    dispatch(updatePacket(packetId, { status: 'usedUp' }));
-    showToast(t('calendar.toast.usedUp'), [
-      getUndoAction(updatePacket(packetId, { status: 'inStock' })),
-    ]);
-  };
 
   const addPlans = async fieldsList => {
     const ids = dispatch(
@@ -71,7 +62,7 @@ export const usePlanActions = () => {
     if (status === 'done' && isInStock(packet)) {
       actions.unshift({
         label: t('calendar.toast.markUsedUp'),
-        onPress: () => markUsedUp(packet.id),
+        onPress: () => markUsedUp(packet),
       });
     }
     showToast(t(`calendar.toast.status.${status}`), actions);
@@ -101,7 +92,7 @@ export const usePlanActions = () => {
   const removePlans = plans => {
     dispatch(deletePlans(plans.map(({ id }) => id)));
     showToast(t('calendar.toast.deleted', { count: plans.length }), [
-      getUndoAction(createPlans(plans.map(getPlanFields))),
+      getUndoAction(createPlans(plans)),
     ]);
   };
 

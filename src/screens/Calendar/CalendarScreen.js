@@ -58,11 +58,11 @@ const CalendarScreen = ({ route: { params } }) => {
     }),
     [plans, today],
   );
-  const sowings = t('calendar.sowingCount', {
-    count: countSowings(
-      getPlansInPeriod(plans, isMonthView ? yearMonth : String(year)),
-    ),
-  });
+  const count = countSowings(
+    getPlansInPeriod(plans, isMonthView ? yearMonth : String(year)),
+  );
+  const sowings =
+    count > 0 ? t('calendar.sowingCount', { count }) : t('calendar.noSowings');
   const month = formatMonth(getMonth(yearMonth));
 
   return (

@@ -1,27 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import MonthScale from '../../components/MonthScale';
 import SectionHeader from '../../components/SectionHeader';
 import PlanRow from '../../components/plans/PlanRow';
 import { usePlanDateFormat } from '../../components/plans/usePlanDateFormat';
-import { RADIUS, SPACING, createStylesHook } from '../../theme';
+import { SPACING } from '../../theme';
 import EmptyMonthCard from './EmptyMonthCard';
+import WindowHeader from './WindowHeader';
 import WindowLegend from './WindowLegend';
 import WindowRow from './WindowRow';
-import { useWindowLayout } from './useWindowLayout';
 
 /** Renders one row of `buildMonthRows`. */
 const MonthListRow = ({ row, axis, monthName }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const layout = useWindowLayout();
   const { formatDayHeading } = usePlanDateFormat();
 
   switch (row.type) {
-    case 'overdueHeading':
+    case 'planHeading':
       return (
         <SectionHeader
-          title={t('calendar.section.overdue')}
+          title={t(`calendar.section.${row.key}`)}
           detail={t('calendar.sowingCount', { count: row.count })}
           style={styles.heading}
         />
@@ -48,18 +45,11 @@ const MonthListRow = ({ row, axis, monthName }) => {
             style={styles.heading}
           />
           <WindowLegend />
-          <View style={[styles.cardSides, styles.cardTop, layout.row]}>
-            <View style={layout.name} />
-            <MonthScale axis={axis} style={layout.bar} />
-          </View>
+          <WindowHeader axis={axis} />
         </View>
       );
     case 'window':
-      return (
-        <View style={[styles.cardSides, row.isLast && styles.cardBottom]}>
-          <WindowRow packet={row.packet} axis={axis} />
-        </View>
-      );
+      return <WindowRow packet={row.packet} axis={axis} isLast={row.isLast} />;
     default:
       return (
         <View style={styles.heading}>
@@ -69,31 +59,10 @@ const MonthListRow = ({ row, axis, monthName }) => {
   }
 };
 
-// The window rows are virtualized one by one, so each draws its part of a card.
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    heading: { paddingTop: SPACING.card },
-    plan: { paddingTop: 10 },
-    windowHeading: { gap: SPACING.small, paddingTop: SPACING.small },
-    cardSides: {
-      borderLeftWidth: 1,
-      borderRightWidth: 1,
-      borderColor: colors.divider,
-      backgroundColor: colors.surface,
-    },
-    cardTop: {
-      paddingHorizontal: SPACING.gap,
-      paddingVertical: SPACING.small,
-      borderTopWidth: 1,
-      borderTopLeftRadius: RADIUS.card,
-      borderTopRightRadius: RADIUS.card,
-    },
-    cardBottom: {
-      borderBottomWidth: 1,
-      borderBottomLeftRadius: RADIUS.card,
-      borderBottomRightRadius: RADIUS.card,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.card },
+  plan: { paddingTop: 10 },
+  windowHeading: { gap: SPACING.small, paddingTop: SPACING.small },
+});
 
 export default MonthListRow;

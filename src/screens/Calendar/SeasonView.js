@@ -2,23 +2,20 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import Card from '../../components/Card';
-import MonthScale from '../../components/MonthScale';
 import NoStockState from '../../components/plans/NoStockState';
 import { buildSeasonRows } from '../../planning/calendarRows';
 import { selectAllPlans } from '../../store';
 import { selectPacketsByName } from '../../store/planningSelectors';
-import { SPACING } from '../../theme';
+import { RADIUS, SPACING } from '../../theme';
 import { buildDate, getYear } from '../../utils/dates';
 import { createYearAxis } from '../../utils/monthAxis';
 import PeriodStepper from './PeriodStepper';
 import PlanSeasonButton from './PlanSeasonButton';
+import WindowHeader from './WindowHeader';
 import WindowLegend from './WindowLegend';
 import WindowRow from './WindowRow';
-import { useWindowLayout } from './useWindowLayout';
 
 const SeasonView = ({ year, dateRange, onChange }) => {
-  const layout = useWindowLayout();
   const plans = useSelector(selectAllPlans);
   const packets = useSelector(selectPacketsByName);
   const rows = useMemo(
@@ -33,26 +30,29 @@ const SeasonView = ({ year, dateRange, onChange }) => {
   return (
     <View style={styles.view}>
       <WindowLegend hasPlanMarker />
-      <Card style={styles.card}>
-        <View style={[layout.row, styles.header]}>
-          <View style={layout.name}>
-            <PeriodStepper
-              unit="year"
-              title={year}
-              isFirst={year <= getYear(dateRange.firstDate)}
-              isLast={year >= getYear(dateRange.lastDate)}
-              onStep={step => onChange(year + step)}
-              style={styles.stepper}
-            />
-          </View>
-          <MonthScale axis={axis} style={[layout.bar, styles.scale]} />
-        </View>
+      <View style={styles.table}>
+        <WindowHeader axis={axis}>
+          <PeriodStepper
+            unit="year"
+            title={year}
+            isFirst={year <= getYear(dateRange.firstDate)}
+            isLast={year >= getYear(dateRange.lastDate)}
+            onStep={step => onChange(year + step)}
+            style={styles.stepper}
+          />
+        </WindowHeader>
         <FlashList
           data={rows}
           keyExtractor={row => row.packet.id}
-          renderItem={({ item }) => <WindowRow {...item} axis={axis} />}
+          renderItem={({ item, index }) => (
+            <WindowRow
+              {...item}
+              axis={axis}
+              isLast={index === rows.length - 1}
+            />
+          )}
         />
-      </Card>
+      </View>
       <PlanSeasonButton />
     </View>
   );
@@ -65,10 +65,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.gap,
   },
-  card: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
-  header: { rowGap: 0, paddingHorizontal: SPACING.gap },
+  table: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
   stepper: { marginLeft: -SPACING.gap },
-  scale: { paddingVertical: SPACING.tiny },
 });
 
 export default SeasonView;

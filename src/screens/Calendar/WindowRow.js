@@ -8,7 +8,7 @@ import Illustration from '../../components/Illustration';
 import MonthBar from '../../components/MonthBar';
 import Touchable from '../../components/Touchable';
 import { useFormatters } from '../../context/FormattersProvider';
-import { SPACING, createStylesHook } from '../../theme';
+import { RADIUS, SPACING, createStylesHook } from '../../theme';
 import {
   EMPTY_PACKET_FIELDS,
   getPacketTitle,
@@ -17,7 +17,7 @@ import {
 import { useWindowLayout } from './useWindowLayout';
 
 /** A packet's window bars, with a marker for each of the optional `plans`. */
-const WindowRow = ({ packet, plans, axis }) => {
+const WindowRow = ({ packet, plans, axis, isLast }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const layout = useWindowLayout();
@@ -36,7 +36,7 @@ const WindowRow = ({ packet, plans, axis }) => {
       onPress={() =>
         navigation.navigate('PacketDetail', { packetId: packet.id })
       }
-      style={[styles.row, layout.row]}
+      style={[styles.row, layout.row, isLast && styles.lastRow]}
     >
       <View style={[styles.name, layout.name]}>
         <Illustration illustration={getPacketIllustration(packet)} size={26} />
@@ -75,11 +75,17 @@ const WindowRow = ({ packet, plans, axis }) => {
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
+    // The rows are virtualized one by one, so each draws its part of a card.
     row: {
-      marginHorizontal: SPACING.gap,
-      paddingVertical: SPACING.gap,
-      borderTopWidth: 1,
-      borderTopColor: colors.divider,
+      padding: SPACING.gap,
+      borderWidth: 1,
+      borderTopWidth: 0,
+      borderColor: colors.divider,
+      backgroundColor: colors.surface,
+    },
+    lastRow: {
+      borderBottomLeftRadius: RADIUS.card,
+      borderBottomRightRadius: RADIUS.card,
     },
     name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
     texts: { flex: 1 },

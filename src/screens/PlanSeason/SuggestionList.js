@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    marginRight: -SPACING.gap,
     paddingVertical: SPACING.tiny,
   },
   title: { flexGrow: 1, paddingTop: 0 },

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../context/TodayProvider';
 import { getLaterDate } from '../../planning/planDates';
-import { suggestSeason } from '../../planning/suggestions';
+import { suggestSeason } from '../../planning/seasonSuggestions';
 import { selectAllPlans, selectSettings } from '../../store';
 import { selectPacketsByName } from '../../store/planningSelectors';
 import { isInStock } from '../../utils/packets';

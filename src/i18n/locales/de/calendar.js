@@ -6,6 +6,7 @@ export default {
   },
   sowingCount_one: '{{count}} Aussaat',
   sowingCount_other: '{{count}} Aussaaten',
+  noSowings: 'Keine Aussaaten',
   sowingsInMonth: '{{sowings}} im {{month}}',
   sowingsInYear: '{{sowings}} im Jahr {{year}}',
   listWithMore: '{{list}} und {{moreCount}} mehr',
@@ -22,6 +23,7 @@ export default {
   },
   section: {
     overdue: 'Überfällig',
+    past: 'Gesät oder ausgelassen',
     inSeason: 'Aussaat im {{month}}',
     outOfSeason: 'Übriger Vorrat',
   },
@@ -121,7 +123,6 @@ export default {
       planned: 'Wieder eingeplant',
     },
     markUsedUp: 'Tütchen ist leer',
-    usedUp: 'Tütchen als aufgebraucht markiert',
   },
   season: {
     title: 'Meine Saison planen',

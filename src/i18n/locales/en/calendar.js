@@ -6,6 +6,7 @@ export default {
   },
   sowingCount_one: '{{count}} sowing',
   sowingCount_other: '{{count}} sowings',
+  noSowings: 'No sowings',
   sowingsInMonth: '{{sowings}} in {{month}}',
   sowingsInYear: '{{sowings}} in {{year}}',
   listWithMore: '{{list}} and {{moreCount}} more',
@@ -22,6 +23,7 @@ export default {
   },
   section: {
     overdue: 'Overdue',
+    past: 'Sown or skipped',
     inSeason: 'To sow in {{month}}',
     outOfSeason: 'Rest of your stock',
   },
@@ -120,7 +122,6 @@ export default {
       planned: 'Planned again',
     },
     markUsedUp: 'Mark packet used up',
-    usedUp: 'Packet marked used up',
   },
   season: {
     title: 'Plan my season',

@@ -6,6 +6,7 @@ export default {
   },
   sowingCount_one: '{{count}} semis',
   sowingCount_other: '{{count}} semis',
+  noSowings: 'Aucun semis',
   sowingsInMonth: '{{sowings}} en {{month}}',
   sowingsInYear: '{{sowings}} en {{year}}',
   listWithMore: '{{list}} et {{moreCount}} de plus',
@@ -22,6 +23,7 @@ export default {
   },
   section: {
     overdue: 'En retard',
+    past: 'Semés ou ignorés',
     inSeason: 'À semer en {{month}}',
     outOfSeason: 'Reste de votre stock',
   },
@@ -122,7 +124,6 @@ export default {
       planned: 'Remis au programme',
     },
     markUsedUp: 'Sachet épuisé',
-    usedUp: 'Sachet marqué comme épuisé',
   },
   season: {
     title: 'Planifier ma saison',

@@ -6,6 +6,7 @@ export default {
   },
   sowingCount_one: '{{count}} zaaimoment',
   sowingCount_other: '{{count}} zaaimomenten',
+  noSowings: 'Geen zaaimomenten',
   sowingsInMonth: '{{sowings}} in {{month}}',
   sowingsInYear: '{{sowings}} in {{year}}',
   listWithMore: '{{list}} en nog {{moreCount}}',
@@ -22,6 +23,7 @@ export default {
   },
   section: {
     overdue: 'Te laat',
+    past: 'Gezaaid of overgeslagen',
     inSeason: 'Te zaaien in {{month}}',
     outOfSeason: 'Rest van je voorraad',
   },
@@ -122,7 +124,6 @@ export default {
       planned: 'Opnieuw ingepland',
     },
     markUsedUp: 'Zakje is op',
-    usedUp: 'Zakje gemarkeerd als op',
   },
   season: {
     title: 'Plan mijn seizoen',
