@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING, createStylesHook } from '../theme';
 import AppText from './AppText';
+import { useRevealedField } from './FormScrollView';
 
 /** The label, outline and message that surround the control of a form field. */
 const FieldFrame = ({
@@ -13,8 +14,9 @@ const FieldFrame = ({
   children,
 }) => {
   const styles = useStyles();
+  const fieldRef = useRevealedField(isFocused, error);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       <AppText variant="label" color="textSecondary">
         {label}
       </AppText>

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme';
+import FormScrollView from './FormScrollView';
 
 /**
  * The scrolling body of a screen. Set `hasBottomInset` when no tab bar or
@@ -14,8 +15,7 @@ const ScreenScrollView = ({
   const insets = useSafeAreaInsets();
   const paddingBottom = SPACING.screen + (hasBottomInset ? insets.bottom : 0);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       contentContainerStyle={[
         styles.content,
         { paddingBottom },

@@ -11,9 +11,9 @@ import Touchable from './Touchable';
 
 const COLORS_BY_VARIANT = {
   surface: {
-    track: 'tintStrong',
+    track: 'segmentTrack',
     text: 'text',
-    selected: 'surfaceRaised',
+    selected: 'segmentSelected',
     selectedText: 'primary',
   },
   header: {

@@ -1,16 +1,17 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
+import FormScrollView from './FormScrollView';
 
 // Without a responder inside the ScrollView, the sheet's swipe handler takes
 // every touch and the content cannot scroll.
 const claimTouch = () => true;
 
 const SheetScrollView = ({ children }) => (
-  <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+  <FormScrollView style={styles.scrollView}>
     <View onStartShouldSetResponder={claimTouch} style={styles.content}>
       {children}
     </View>
-  </ScrollView>
+  </FormScrollView>
 );
 
 const styles = StyleSheet.create({

@@ -8,6 +8,8 @@ export const renderApp = async ({
   services = createFakeServices(),
   ...account
 } = {}) => {
+  // With real timers, a slow machine could outlast a toast and its Undo.
+  jest.useFakeTimers();
   await seedAccount(services, account);
   render(<App services={services} />);
   await screen.findAllByRole('tab');

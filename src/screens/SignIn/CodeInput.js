@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import AppText from '../../components/AppText';
+import { useRevealedField } from '../../components/FormScrollView';
 import {
   CHROME_MAX_FONT_SCALE,
   RADIUS,
@@ -12,8 +13,9 @@ export const CODE_LENGTH = 6;
 /** Six boxes under one real input, so that paste and autofill work. */
 const CodeInput = ({ label, code, error, onChange, onSubmit }) => {
   const styles = useStyles();
+  const fieldRef = useRevealedField(true, error);
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (

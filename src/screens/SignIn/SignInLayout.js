@@ -1,8 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
+import FormScrollView from '../../components/FormScrollView';
 import HeaderBackground from '../../components/HeaderBackground';
 import PacketFan from '../../components/PacketFan';
 import Screen from '../../components/Screen';
@@ -15,10 +16,13 @@ const MIN_HEIGHT_FOR_ARTWORK = 660;
 const SignInLayout = ({ title, message, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const [hasArtwork, setHasArtwork] = useState(true);
 
   const handleLayout = ({ nativeEvent }) =>
-    setHasArtwork(nativeEvent.layout.height >= MIN_HEIGHT_FOR_ARTWORK);
+    setHasArtwork(
+      nativeEvent.layout.height >= MIN_HEIGHT_FOR_ARTWORK * fontScale,
+    );
 
   return (
     <Screen>
@@ -46,7 +50,7 @@ const SignInLayout = ({ title, message, children }) => {
             </AppText>
           </View>
         </HeaderBackground>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <FormScrollView>
           <View style={[styles.form, { marginBottom: insets.bottom }]}>
             <View style={styles.introduction}>
               <AppText role="heading" variant="section">
@@ -56,7 +60,7 @@ const SignInLayout = ({ title, message, children }) => {
             </View>
             {children}
           </View>
-        </ScrollView>
+        </FormScrollView>
       </View>
     </Screen>
   );
