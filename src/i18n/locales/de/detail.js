@@ -10,6 +10,7 @@ export default {
     'Ein Foto konnte nicht hochgeladen werden. Es ist nur auf diesem Handy.',
   addMonths: 'Aussaatmonate eintragen',
   setFrostDates: 'Frostdaten festlegen',
+  frostWindow: '{{method}}: {{timing}}',
   germination: 'Keimung',
   toSprout: 'Keimdauer',
   dayCount_one: '{{count}} Tag',
@@ -67,8 +68,10 @@ export default {
     record: 'Keimprobe eintragen',
     instructions:
       'Altes Saatgut keimt oft noch. Halte zehn Samen ein bis zwei Wochen auf feuchtem Küchenpapier warm und zähle die Keimlinge.',
-    testedCount: 'Samen getestet',
-    sproutedCount: 'Samen gekeimt',
+    field: {
+      testedCount: 'Samen getestet',
+      sproutedCount: 'Samen gekeimt',
+    },
     error: {
       testedCount: 'Gib eine ganze Zahl ab 1 ein',
       sproutedCount: 'Gib eine ganze Zahl ein, höchstens die getesteten Samen',

@@ -3,10 +3,6 @@ export default {
   subtitle_other: '{{count}} Tütchen aus deinem Vorrat zu säen',
   emptySubtitle: 'Was du aus deinem Vorrat säen kannst',
   returnToCurrent: 'Zurück zu diesem Monat',
-  section: {
-    indoor: 'Drinnen säen',
-    outdoor: 'Draußen säen',
-  },
   planIt: 'Planen',
   planLabel: 'Planen: {{title}}, {{method}}',
   lastMonth: 'Letzter Aussaatmonat',

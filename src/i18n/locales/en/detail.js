@@ -9,6 +9,7 @@ export default {
   uploadFailed: 'A photo could not be uploaded. It is only on this phone.',
   addMonths: 'Add sowing months',
   setFrostDates: 'Set your frost dates',
+  frostWindow: '{{method}}: {{timing}}',
   germination: 'Germination',
   toSprout: 'To sprout',
   dayCount_one: '{{count}} day',
@@ -66,8 +67,10 @@ export default {
     record: 'Record a germination test',
     instructions:
       'Old seed often still grows. Keep ten seeds warm on damp kitchen paper for a week or two, then count the sprouts.',
-    testedCount: 'Seeds tested',
-    sproutedCount: 'Seeds sprouted',
+    field: {
+      testedCount: 'Seeds tested',
+      sproutedCount: 'Seeds sprouted',
+    },
     error: {
       testedCount: 'Enter a whole number, 1 or more',
       sproutedCount: 'Enter a whole number, at most the seeds tested',

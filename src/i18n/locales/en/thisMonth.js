@@ -3,10 +3,6 @@ export default {
   subtitle_other: '{{count}} packets from your stock to sow',
   emptySubtitle: 'What to sow from your stock',
   returnToCurrent: 'Back to this month',
-  section: {
-    indoor: 'Sow indoors',
-    outdoor: 'Sow outdoors',
-  },
   planIt: 'Plan it',
   planLabel: 'Plan it: {{title}}, {{method}}',
   lastMonth: 'Last month to sow',

@@ -10,6 +10,7 @@ export default {
     'Une photo n’a pas pu être envoyée. Elle n’est que sur ce téléphone.',
   addMonths: 'Ajouter les mois de semis',
   setFrostDates: 'Indiquer vos dates de gel',
+  frostWindow: '{{method}} : {{timing}}',
   germination: 'Germination',
   toSprout: 'Levée',
   dayCount_one: '{{count}} jour',
@@ -67,8 +68,10 @@ export default {
     record: 'Noter un test de germination',
     instructions:
       'Les vieilles graines lèvent souvent encore. Gardez-en dix au chaud sur un essuie-tout humide une à deux semaines, puis comptez les germes.',
-    testedCount: 'Graines testées',
-    sproutedCount: 'Graines germées',
+    field: {
+      testedCount: 'Graines testées',
+      sproutedCount: 'Graines germées',
+    },
     error: {
       testedCount: 'Saisissez un nombre entier, 1 ou plus',
       sproutedCount:

@@ -3,10 +3,6 @@ export default {
   subtitle_other: '{{count}} sachets de votre stock à semer',
   emptySubtitle: 'Que semer dans votre stock',
   returnToCurrent: 'Revenir à ce mois-ci',
-  section: {
-    indoor: 'Semer à l’abri',
-    outdoor: 'Semer dehors',
-  },
   planIt: 'Planifier',
   planLabel: 'Planifier : {{title}}, {{method}}',
   lastMonth: 'Dernier mois pour semer',
@@ -14,13 +10,13 @@ export default {
   allYear: 'Toute l’année',
   planned: {
     sameMethod: 'Prévu le {{date}}',
-    indoor: 'Prévu à l’abri le {{date}}',
-    outdoor: 'Prévu dehors le {{date}}',
+    indoor: 'Prévu sous abri le {{date}}',
+    outdoor: 'Prévu en pleine terre le {{date}}',
   },
   sown: {
     sameMethod: 'Semé le {{date}}',
-    indoor: 'Semé à l’abri le {{date}}',
-    outdoor: 'Semé dehors le {{date}}',
+    indoor: 'Semé sous abri le {{date}}',
+    outdoor: 'Semé en pleine terre le {{date}}',
   },
   empty: {
     title: 'Rien à semer dans votre stock ce mois-ci',

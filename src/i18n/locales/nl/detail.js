@@ -10,6 +10,7 @@ export default {
     'Een foto kon niet worden geüpload en staat alleen op deze telefoon.',
   addMonths: 'Zaaimaanden toevoegen',
   setFrostDates: 'Vorstdatums instellen',
+  frostWindow: '{{method}}: {{timing}}',
   germination: 'Kieming',
   toSprout: 'Kiemduur',
   dayCount_one: '{{count}} dag',
@@ -67,8 +68,10 @@ export default {
     record: 'Kiemproef vastleggen',
     instructions:
       'Oud zaad komt vaak nog op. Houd tien zaden een week of twee warm op vochtig keukenpapier en tel de kiemen.',
-    testedCount: 'Zaden getest',
-    sproutedCount: 'Zaden gekiemd',
+    field: {
+      testedCount: 'Zaden getest',
+      sproutedCount: 'Zaden gekiemd',
+    },
     error: {
       testedCount: 'Vul een heel getal in, 1 of meer',
       sproutedCount:

@@ -3,10 +3,6 @@ export default {
   subtitle_other: '{{count}} zakjes uit je voorraad te zaaien',
   emptySubtitle: 'Wat je uit je voorraad kunt zaaien',
   returnToCurrent: 'Terug naar deze maand',
-  section: {
-    indoor: 'Binnen zaaien',
-    outdoor: 'Buiten zaaien',
-  },
   planIt: 'Plannen',
   planLabel: 'Plannen: {{title}}, {{method}}',
   lastMonth: 'Laatste zaaimaand',

@@ -1,0 +1,79 @@
+import { useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Swipeable } from 'react-native-gesture-handler';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import { RADIUS, SPACING, createStylesHook } from '../../theme';
+import { isInStock } from '../../utils/packets';
+
+const ACTION_WIDTH = 116;
+const SWIPE_THRESHOLD = 80;
+
+/** Calls `onSwipe` when the row of an in-stock `packet` is swiped left. */
+const UsedUpSwipe = ({ packet, onSwipe, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const swipeableRef = useRef(null);
+
+  // A recycled cell must not carry a swipe over to its next packet.
+  useLayoutEffect(() => {
+    const swipeable = swipeableRef.current;
+    return () => swipeable.reset();
+  }, [packet.id]);
+
+  const handleOpen = () => {
+    swipeableRef.current.close();
+    onSwipe();
+  };
+
+  const renderAction = () => (
+    <View aria-hidden style={styles.action}>
+      <Icon name="file-tray-outline" color="onPrimary" />
+      <AppText
+        variant="label"
+        color="onPrimary"
+        maxFontSizeMultiplier={1}
+        style={styles.label}
+      >
+        {t('common.status.usedUp')}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={isInStock(packet)}
+      rightThreshold={SWIPE_THRESHOLD}
+      overshootFriction={8}
+      renderRightActions={renderAction}
+      onSwipeableOpen={handleOpen}
+      containerStyle={styles.container}
+    >
+      {children}
+    </Swipeable>
+  );
+};
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    container: {
+      overflow: 'visible',
+      marginHorizontal: SPACING.screen,
+      marginBottom: SPACING.gap,
+    },
+    action: {
+      width: ACTION_WIDTH,
+      marginLeft: SPACING.small,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACING.tiny,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.primary,
+    },
+    label: { textAlign: 'center' },
+  }),
+);
+
+export default UsedUpSwipe;

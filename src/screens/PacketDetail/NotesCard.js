@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+import { zLongText } from '../../api/generated';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import { SPACING, createStylesHook, useColors } from '../../theme';
+
+const MAX_LENGTH = zLongText.unwrap().maxLength;
+const LENGTH_WARNING_THRESHOLD = MAX_LENGTH * 0.9;
+
+/** The notes, editable in place. `draft` is the result of `useNotesDraft`. */
+const NotesCard = ({ notes, draft, isEditing, onEditingChange }) => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+  const [text, setText] = useState(notes ?? '');
+
+  // An edit from elsewhere never replaces text that is still unsaved.
+  useEffect(() => {
+    setText(draft.getUnsavedText() ?? notes ?? '');
+  }, [draft, notes]);
+
+  const handleChangeText = typedText => {
+    // The server cannot store a NUL character.
+    const newText = typedText.replaceAll('\0', '');
+    setText(newText);
+    draft.setText(newText);
+  };
+
+  const handleBlur = () => {
+    draft.save();
+    onEditingChange(false);
+  };
+
+  return (
+    <Card style={[styles.card, isEditing && styles.editingCard]}>
+      <TextInput
+        multiline
+        aria-label={t('common.field.notes')}
+        placeholder={t('detail.notes.placeholder')}
+        placeholderTextColor={colors.textMuted}
+        maxLength={MAX_LENGTH}
+        value={text}
+        onChangeText={handleChangeText}
+        onFocus={() => onEditingChange(true)}
+        onBlur={handleBlur}
+        style={[styles.input, isEditing && styles.editingInput]}
+      />
+      {isEditing && (
+        <AppText variant="caption" color="textSecondary" style={styles.hint}>
+          {text.length < LENGTH_WARNING_THRESHOLD
+            ? t('detail.notes.autosave')
+            : t('detail.notes.length', {
+                length: text.length,
+                maxLength: MAX_LENGTH,
+              })}
+        </AppText>
+      )}
+    </Card>
+  );
+};
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    card: { gap: 0, padding: 0 },
+    editingCard: { borderColor: colors.accent },
+    input: {
+      minHeight: 104,
+      padding: SPACING.card,
+      paddingTop: SPACING.card,
+      fontSize: 16,
+      color: colors.text,
+      textAlignVertical: 'top',
+    },
+    // Long notes scroll inside the space above the keyboard.
+    editingInput: { maxHeight: 180 },
+    hint: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
+  }),
+);
+
+export default NotesCard;

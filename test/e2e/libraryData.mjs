@@ -1,0 +1,99 @@
+// Accounts that the Library, Packet Detail and This Month states share.
+export const LONG_NAME =
+  'Purple sprouting broccoli from the allotment society’s seed swap of last October';
+
+export const PEA = {
+  name: 'Pea',
+  variety: 'Kelvedon Wonder',
+  type: 'vegetable',
+  brand: 'Hedgerow Seeds',
+  sowIndoorMonths: [2, 3],
+  sowOutdoorMonths: [3, 4, 5, 6],
+  harvestMonths: [6, 7, 8, 9],
+  depthMm: 50,
+  plantSpacingMm: 80,
+  rowSpacingMm: 450,
+  germTempMinC: 8,
+  germTempMaxC: 18,
+  daysToGerminate: 14,
+  bestBefore: '2028-12-31',
+  packedYear: 2026,
+  quantityNote: 'About 200 seeds',
+  storageLocation: 'Binder 2',
+  notes: 'Soak overnight. Net against pigeons as soon as they show.',
+};
+
+export const PACKETS = [
+  PEA,
+  {
+    name: 'Basil',
+    variety: 'Genovese',
+    type: 'herb',
+    sowIndoorMonths: [3, 4, 5],
+    sowOutdoorMonths: [6],
+    harvestMonths: [6, 7, 8, 9],
+    storageLocation: 'Binder 2',
+  },
+  {
+    name: 'Carrot',
+    variety: 'Nantes 2',
+    type: 'vegetable',
+    sowOutdoorMonths: [3, 4, 5, 6],
+    harvestMonths: [7, 8, 9, 10],
+    bestBefore: '2025-12-31',
+    storageLocation: 'Binder 1',
+  },
+  {
+    name: 'Lettuce',
+    variety: 'Little Gem',
+    type: 'vegetable',
+    sowIndoorMonths: [2, 3],
+    sowOutdoorMonths: [4, 5, 6, 7, 8],
+    status: 'usedUp',
+    packedYear: 2025,
+  },
+  {
+    name: 'Sweet pea',
+    variety: 'Cupani',
+    type: 'flower',
+    sowIndoorMonths: [10, 11, 12, 1, 2, 3],
+    harvestMonths: [6, 7, 8],
+    frontPhoto: 'en-GB-02-front.jpg',
+    backPhoto: 'en-GB-02-back.jpg',
+    rawScanText: 'Sweet Pea\nCupani\nSow indoors October to March',
+  },
+  {
+    name: 'Tomato',
+    variety: 'Gardener’s Delight',
+    type: 'vegetable',
+    sowIndoorMonths: [2, 3, 4],
+    harvestMonths: [7, 8, 9, 10],
+  },
+];
+
+export const PLANS = [
+  { packetIndex: 0, date: '2027-03-20', method: 'outdoor', quantity: '1 row' },
+  { packetIndex: 0, date: '2027-02-14', method: 'indoor', status: 'done' },
+  { packetIndex: 5, date: '2027-03-02', method: 'indoor', status: 'done' },
+];
+
+export const LONG_PACKET = {
+  ...PEA,
+  name: LONG_NAME,
+  variety: LONG_NAME,
+  brand: LONG_NAME,
+  bestBefore: '2026-06-15',
+};
+
+export const createManyPackets = count =>
+  Array.from({ length: count }, (_, index) => ({
+    ...PEA,
+    ...PACKETS[index % 4],
+    variety: `Selection ${index + 1}`,
+  }));
+
+export const pressButton = ({ page, t }, labelKey) =>
+  page.getByRole('button', { name: t(labelKey), exact: true }).click();
+
+export const openPacket = ({ page }, name) =>
+  page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
