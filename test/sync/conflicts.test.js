@@ -82,6 +82,24 @@ test('an edit made during its push stays pending', async () => {
   expect(app.select(selectSyncStatus).pendingChangeCount).toBe(1);
 });
 
+test('an edit that loses is replaced by the row that its write returns', async () => {
+  const { first, second, packetId } = await openTwoAppsWithPacket();
+  first.services.clock.advance(DAY_MS);
+  await first.dispatch(updatePacket(packetId, { notes: 'Later' }));
+  await first.sync();
+  // The pull passes the winning edit while the losing one is pending.
+  second.proxy.interceptor = interceptOnce(
+    /GET/,
+    runBeforeResponse(() =>
+      second.dispatch(updatePacket(packetId, { notes: 'Earlier' })),
+    ),
+  );
+
+  await syncInTurn(second, second);
+
+  expect(second.select(selectPacketById, packetId).notes).toBe('Later');
+});
+
 test('a packet deleted during its push does not return', async () => {
   const { app, packetId } = await openAppWithPacket();
   await app.dispatch(updatePacket(packetId, { notes: 'Soak first' }));

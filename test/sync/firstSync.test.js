@@ -70,6 +70,21 @@ test('a setting edited before the first pull replaces only that one', async () =
   });
 });
 
+test('a row whose stored value is gone is pulled again', async () => {
+  const { app, packetId } = await openAppWithPacket();
+  await app.store.flush();
+  const { entries } = app.services.keyValueStorage;
+  entries.set(
+    [...entries.keys()].find(key => key.endsWith(packetId)),
+    undefined,
+  );
+  const restarted = await restartApp(app);
+
+  await restarted.sync();
+
+  expect(restarted.select(selectPacketCount)).toBe(1);
+});
+
 describe('when a plan arrives a page before its packet', () => {
   let email;
 
