@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import { ApiError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15000;
+const REQUEST_TIMEOUT_MS = 15000;
 
 // An axios error holds the request's tokens and body, so it is not passed on.
 const toApiError = ({ code, message, response }) => {

@@ -1,6 +1,6 @@
 import { getPhotoKeys } from './photoNames';
 
-export const MAX_UPLOAD_ATTEMPTS = 5;
+const MAX_UPLOAD_ATTEMPTS = 5;
 
 export const isUploadFailed = upload => upload.attempts >= MAX_UPLOAD_ATTEMPTS;
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 /** The simulated edits of each row type. Each concerns one merge group. */
-export const EDIT_NAMES = {
+const EDIT_NAMES = {
   packet: ['notes', 'variety', 'minimum', 'maximum', 'indoor', 'outdoor'],
   plan: ['note', 'date'],
   settings: ['reminderTime', 'lastFrostDate'],
