@@ -20,9 +20,12 @@ export const readHeadingType = text => {
     : findConcept(TYPE_TERMS, words);
 };
 
+// Each section may repeat the header, with its own name in the first cell.
 const repeatsHeader = (row, headerRow) =>
   headerRow !== null &&
-  headerRow.cells.every((cell, index) => cell === getCell(row, index));
+  headerRow.cells.filter((cell, index) => cell && cell === getCell(row, index))
+    .length >
+    countCells(headerRow) / 2;
 
 const isRule = row => row.cells.every(cell => /^[-–—=_*`~#.]*$/.test(cell));
 

@@ -4,6 +4,12 @@ import { ALL_MONTHS } from '../utils/months';
 import { describeHeader, isQualifier } from './describeHeader';
 import { HEADER_SEARCH_ROW_COUNT } from './limits';
 import { countCells, getCell } from './rows';
+import {
+  findConcept,
+  HEADER_TERMS,
+  normalizeWords,
+  TYPE_TERMS,
+} from './vocabulary';
 
 const MIN_MONTH_COLUMN_COUNT = 3;
 const MAX_NAME_LENGTH = 80;
@@ -32,31 +38,51 @@ export const findHeaderMonths = headers => {
   return hasMonthColumns ? months : months.map(() => null);
 };
 
-/** Counts the known headers among `cells`; a row of data scores 0. */
-export const scoreHeader = cells => {
-  const fields = cells.flatMap(cell => describeHeader(cell).fields[0] ?? []);
-  // "Carrot, Vegetable, Outdoors" is data, but "Tomatoes, Variety" is a header.
-  const hasCrop = cells.some(
-    cell => namesCrop(cell) && describeHeader(cell).fields.length === 0,
+// "Name" and "Variety" are never data, while "Vegetable" and "Outdoors" may be.
+const isNameHeader = cell => {
+  const words = normalizeWords(cell.slice(0, MAX_NAME_LENGTH));
+  return (
+    (HEADER_TERMS.name.matches(words) || HEADER_TERMS.variety.matches(words)) &&
+    findConcept(TYPE_TERMS, words) === null
   );
-  if (hasCrop && !fields.includes('variety')) {
+};
+
+/** Counts the known headers among `cells`; a row about a crop scores 0. */
+export const scoreHeader = cells => {
+  const hasCrop = cells.some(
+    cell => namesCrop(cell) && !describeHeader(cell).isKnown,
+  );
+  if (hasCrop && !cells.some(isNameHeader)) {
     return 0;
   }
+  const fields = cells.flatMap(cell => describeHeader(cell).fields[0] ?? []);
   return new Set(fields).size + findHeaderMonths(cells).filter(Boolean).length;
 };
 
-// The row above the first crop is the header when its words are all unknown.
-const findUnknownHeaderIndex = rows => {
-  const width = Math.max(...rows.map(countCells));
-  const isWide = row => countCells(row) > width / 2;
-  const cropIndex = rows.findIndex(
-    row => isWide(row) && row.cells.some(namesCrop),
+const findBestIndex = scores => {
+  const bestScore = Math.max(...scores);
+  return bestScore > 0 ? scores.indexOf(bestScore) : null;
+};
+
+// Returns null for a list without a header.
+const findHeaderIndex = (rows, width, isWide) => {
+  // A lone cell above a wider table is a title, even when it says "Seeds".
+  const scores = rows.map(row =>
+    countCells(row) > 1 || width === 1 ? scoreHeader(row.cells) : 0,
   );
+  const nameScores = rows.map((row, index) =>
+    isWide(row) && row.cells.some(isNameHeader) ? scores[index] : 0,
+  );
+  // Words that are all unknown are a header unless they look like data.
   const wideIndex = rows.findIndex(isWide);
-  const isData =
-    wideIndex === cropIndex ||
-    rows[wideIndex].cells.some(cell => /\d/.test(cell));
-  return { index: wideIndex, isHeader: !isData && width > 1 };
+  const isUnknownHeader =
+    width > 1 &&
+    !rows[wideIndex].cells.some(cell => /\d/.test(cell) || namesCrop(cell));
+  return (
+    findBestIndex(nameScores) ??
+    findBestIndex(scores) ??
+    (isUnknownHeader ? wideIndex : null)
+  );
 };
 
 const isLowerHeader = (row, upperRow) => {
@@ -78,6 +104,7 @@ const isLowerHeader = (row, upperRow) => {
 
 const isUpperHeader = (row, lowerRow) =>
   row.rowNumber === lowerRow.rowNumber - 1 &&
+  scoreHeader(row.cells) > 0 &&
   row.cells.slice(1).some(cell => describeHeader(cell).isKnown);
 
 // A merged cell holds its text in the first of the columns that it spans.
@@ -116,18 +143,19 @@ const readHeaders = (rows, index) => {
 export const findTable = rows => {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const width = Math.max(...topRows.map(countCells));
-  // A lone cell above a wider table is a title, even when it says "Seeds".
-  const scores = topRows.map(row =>
-    countCells(row) > 1 || width === 1 ? scoreHeader(row.cells) : 0,
-  );
-  const bestScore = Math.max(...scores);
-  const { index, isHeader } =
-    bestScore > 0
-      ? { index: scores.indexOf(bestScore), isHeader: true }
-      : findUnknownHeaderIndex(topRows);
-  if (!isHeader) {
-    return { headers: [], months: [], headerRow: null, rows };
+  const isWide = row => countCells(row) > width / 2;
+  const hasCrop = row => row.cells.some(namesCrop);
+  const index = findHeaderIndex(topRows, width, isWide);
+  if (index === null) {
+    const startIndex = rows.findIndex(row => isWide(row) || hasCrop(row));
+    const dataRows = rows.slice(startIndex);
+    return { headers: [], months: [], headerRow: null, rows: dataRows };
   }
   const header = readHeaders(rows, index);
-  return { ...header, rows: rows.slice(rows.indexOf(header.headerRow) + 1) };
+  // Sorting a sheet can leave packets above its header.
+  const rowsAbove = rows
+    .slice(0, index)
+    .filter(row => countCells(row) > 1 && isWide(row) && hasCrop(row));
+  const rowsBelow = rows.slice(rows.indexOf(header.headerRow) + 1);
+  return { ...header, rows: [...rowsAbove, ...rowsBelow] };
 };

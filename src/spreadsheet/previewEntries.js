@@ -12,14 +12,15 @@ const addFrostMonths = (packet, settings) => {
 };
 
 /**
- * Returns `{packet, isDuplicate}` for each of `packets`. Only `libraryPackets`
- * count as duplicates: two equal rows in one file are two packets.
+ * Returns `{packet, isDuplicate}` for each of `packets`. Only the library's
+ * packets count as duplicates: two equal rows in one file are two packets.
  */
-export const createPreviewEntries = (packets, libraryPackets, settings) => {
-  const libraryKeys = new Set(libraryPackets.map(getDuplicateKey));
-  return packets.map(packet => ({
+export const createPreviewEntries = (
+  packets,
+  libraryByDuplicateKey,
+  settings,
+) =>
+  packets.map(packet => ({
     packet: addFrostMonths(packet, settings),
-    isDuplicate:
-      libraryKeys.size > 0 && libraryKeys.has(getDuplicateKey(packet)),
+    isDuplicate: libraryByDuplicateKey.has(getDuplicateKey(packet)),
   }));
-};

@@ -62,7 +62,9 @@ const parseSheets = async (bytes, onProgress) => {
   await onProgress(0.2);
   // read-excel-file inflates a large entry in a Web Worker, which Hermes lacks,
   // so it gets an archive without compression.
-  const sheets = await readXlsxFile(zipSync(files, { level: 0 }));
+  const archive = zipSync(files, { level: 0 });
+  await onProgress(0.3);
+  const sheets = await readXlsxFile(archive);
   await onProgress(0.9);
   return sheets.map(({ sheet, data }) => ({
     sheetName: sheet,

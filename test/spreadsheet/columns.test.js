@@ -83,6 +83,24 @@ test('a list without a header keeps its first row', async () => {
   ]);
 });
 
+test('a row with more known words than the header stays data', async () => {
+  const { packets } = await parseLines(['Name,Foo,Bar', 'Zorbo,Outdoors,Tin']);
+
+  expect(packets).toMatchObject([{ name: 'Zorbo' }]);
+});
+
+test('a header that resembles a crop is still a header', async () => {
+  const { packets } = await parseLines(['Gemüse;Preis', 'Möhre;2,50']);
+
+  expect(packets).toMatchObject([{ name: 'Möhre' }]);
+});
+
+test('packets that were sorted above the header are kept', async () => {
+  const { packets } = await parseLines(['Leek,Lyon', 'Name,Variety', 'Pea,']);
+
+  expect(packets).toMatchObject([{ variety: 'Lyon' }, { name: 'Pea' }]);
+});
+
 test('a table without names gives an error and no packets', async () => {
   const result = await parseLines(['Date,Amount', '2027-01-04,12.50']);
 

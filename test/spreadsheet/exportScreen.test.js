@@ -1,19 +1,18 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../helpers/renderApp';
+import { press, pressButton } from '../helpers/userActions';
 
 const PACKET = { id: '00000000-0000-4000-8000-000000000001', name: 'Leek' };
 
 const openExport = async account => {
   const { services } = await renderApp(account);
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Export my seeds' }),
-  );
+  await press('tab', 'Settings');
+  await pressButton('Export my seeds');
   return services.fileSharer;
 };
 
 const shareFile = async (fileSharer, name) => {
-  await userEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
   await waitFor(() => expect(fileSharer.sharedFiles).toHaveLength(1));
   return fileSharer.sharedFiles[0];
 };
@@ -56,7 +55,7 @@ test('a failed share is shown', async () => {
   const fileSharer = await openExport({ packets: [PACKET] });
   fileSharer.setShareError(new Error('ENOSPC'));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Export packets' }));
+  await pressButton('Export packets');
 
   expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
 });

@@ -1,19 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../helpers/renderApp';
+import { press, pressButton } from '../helpers/userActions';
 import { createSeedRows, readFixture, toCsv } from './spreadsheetFiles';
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
-const pressRadio = async name =>
-  userEvent.press(await screen.findByRole('radio', { name }));
 
 const setSwitch = async (name, value) =>
   fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
 
 const openImport = async account => {
   const { services } = await renderApp(account);
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await press('tab', 'Settings');
   await pressButton('Import a spreadsheet');
   return services;
 };
@@ -34,10 +29,10 @@ const previewFile = async (content, account) => {
 // The export shows what the import stored, in any field.
 const exportLibrary = async services => {
   await pressButton('Open library');
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await press('tab', 'Settings');
   await pressButton('Export my seeds');
   await pressButton('Export packets');
-  await screen.findByRole('button', { name: 'Export packets', busy: false });
+  await waitFor(() => expect(services.fileSharer.sharedFiles).toHaveLength(1));
   return services.fileSharer.sharedFiles[0].text;
 };
 
@@ -90,12 +85,12 @@ test('Undo removes the imported packets and no others', async () => {
   await pressButton('Undo import');
   await screen.findByText('Import undone');
 
-  const options = { includeHiddenElements: true };
-  await pressButton('Back');
-  expect(screen.queryByText('Basil', options)).not.toBeNull();
-  expect(
-    screen.queryByRole('button', { name: /^Leek/, ...options }),
-  ).toBeNull();
+  for (let stepCount = 3; stepCount > 0; stepCount--) {
+    await pressButton('Back');
+  }
+  await press('tab', 'Library');
+  expect(screen.getByText('Basil')).toBeOnTheScreen();
+  expect(screen.queryByText('Leek')).toBeNull();
 });
 
 test('an ambiguous date blocks the preview', async () => {
@@ -111,7 +106,7 @@ test('an ambiguous date blocks the preview', async () => {
 test('the answer about one date applies to its column', async () => {
   await chooseFile('Name,Best before\nLeek,03/04/2028\nPea,05/06/2028');
 
-  await pressRadio('4 March 2028');
+  await press('radio', '4 March 2028');
   await pressButton('Preview packets');
 
   expect(await screen.findByText('Best before 6 May 2028')).toBeOnTheScreen();
@@ -122,7 +117,7 @@ test('the grower can choose the name column', async () => {
   await screen.findByText('Which column has the names?');
 
   await pressButton(/^Thing:/);
-  await pressRadio('Name');
+  await press('radio', 'Name');
   await pressButton('Preview packets');
 
   expect(await screen.findByText('Zorbo')).toBeOnTheScreen();
@@ -132,7 +127,7 @@ test('a field moves to the column that the grower gives it', async () => {
   await chooseFile('Name,Brand,Friend\nLeek,Plot 47,Seed swap');
 
   await pressButton(/^Friend:/);
-  await pressRadio('Brand');
+  await press('radio', 'Brand');
 
   expect(
     await screen.findByRole('button', { name: /^Brand: Added to the notes/ }),
@@ -142,7 +137,7 @@ test('a field moves to the column that the grower gives it', async () => {
 test('the grower can change the unit of bare numbers', async () => {
   await chooseFile('Name,Depth\nPea,5');
 
-  await pressRadio('mm');
+  await press('radio', 'mm');
   await pressButton('Preview packets');
 
   expect(await screen.findByText('Depth 0.5 cm')).toBeOnTheScreen();
@@ -186,7 +181,7 @@ test('a sheet can be switched off', async () => {
 test('lists a problem with its row, column and cause', async () => {
   await previewFile('Name,Depth\nPea,barely');
 
-  await pressRadio('Problems (1)');
+  await press('radio', 'Problems (1)');
 
   expect(screen.getByText('Row 2 · Depth')).toBeOnTheScreen();
   expect(screen.getByText(/^Could not be read/)).toBeOnTheScreen();

@@ -14,12 +14,8 @@ import {
   readTables,
   Refusal,
 } from '../../spreadsheet';
-import {
-  createPackets,
-  deletePackets,
-  selectAllPackets,
-  selectSettings,
-} from '../../store';
+import { createPackets, deletePackets, selectSettings } from '../../store';
+import { selectPacketsByDuplicateKey } from '../../store/duplicateSelectors';
 
 // Every write makes the Library sort all packets again, so only a fixed number
 // of writes keeps the import linear.
@@ -94,7 +90,7 @@ export const useImportFlow = () => {
       );
       const entries = createPreviewEntries(
         packets,
-        selectAllPackets(store.getState()),
+        selectPacketsByDuplicateKey(store.getState()),
         selectSettings(store.getState()),
       );
       update({ step: 'preview', entries, problems });

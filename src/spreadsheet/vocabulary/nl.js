@@ -50,7 +50,8 @@ export const nl = {
   },
   units: {},
   types: {
-    vegetable: '*groente*, *gewas, *gewassen, peulvrucht*, kool*',
+    vegetable: `*groente*, bladgewas*, knolgewas*, bolgewas*, wortelgewas*,
+      vruchtgewas*, peulvrucht*, kool*`,
     herb: '*kruid, *kruiden',
     flower: '*bloem, *bloemen, sierplant*',
     other: 'overig*, ander*, diversen, groenbemest*, graan, granen',
