@@ -1,15 +1,16 @@
 // Readers for one spreadsheet cell or form input. Each returns null or [] unless
 // it understands the whole text.
 import { shiftMonth } from '../utils/months';
-import { normalizeCharacters } from './text/normalize';
+import { addLeadingZeros, normalizeCharacters } from './text/normalize';
 import { containsTag, hasTag, readTerms } from './text/terms';
 import { readCalendarDate } from './values/dates';
 import { readMeasurement } from './values/measurements';
 import { readPeriod } from './values/periods';
 
 const MAX_TEXT_LENGTH = 200;
+const LAST_PERIOD_PART = 3;
 const PUNCTUATION = ['.', ':', '(', ')'];
-const LIST_SEPARATORS = [',', ';', '/', '|', '+'];
+const LIST_SEPARATORS = [',', ';', '/', '|', '+', '\n'];
 const PERIOD_FILLERS = [
   'and',
   'or',
@@ -19,14 +20,14 @@ const PERIOD_FILLERS = [
   'timePreposition',
   'approximately',
 ];
-const TIME_OF_DAY = /[T ]\d\d?:\d\d(:[\d.]+)?Z?$/;
+const TIME_OF_DAY = /[T ]\d\d?:\d\d(:[\d.]+)?(Z| [AP]M)?$/;
+const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
+const DAY_ABBREVIATION = /(\d) ?d$/;
 
 const readCellTerms = text =>
   text.length > MAX_TEXT_LENGTH
     ? []
-    : readTerms(
-        normalizeCharacters(text).replace(/(^|[ -])\.(?=\d)/g, '$1 0.'),
-      );
+    : readTerms(addLeadingZeros(normalizeCharacters(text)));
 
 /** Lists the values that `readValue` finds; none when a term is left unread. */
 const readAllValues = (terms, readValue, isFiller) => {
@@ -122,8 +123,12 @@ export const readTemperatureRange = (text, defaultUnit) => {
 
 /** Reads a number of days; a range gives its upper bound. */
 export const readDayCount = text =>
-  readOnlyMeasurement(readCellTerms(text), 'duration', 'day', [])?.maxDays ??
-  null;
+  readOnlyMeasurement(
+    readCellTerms(text.replace(DAY_ABBREVIATION, '$1 days')),
+    'duration',
+    'day',
+    [],
+  )?.maxDays ?? null;
 
 /**
  * Reads `{date}`; a year or month alone gives its last day. Without `order`
@@ -131,9 +136,14 @@ export const readDayCount = text =>
  */
 export const readDate = (text, { order } = {}) => {
   const dates = readAllValues(
-    readCellTerms(text.replace(TIME_OF_DAY, '')),
+    readCellTerms(
+      text.replace(TIME_OF_DAY, '').replace(COMPACT_DATE, '$1-$2-$3'),
+    ),
     readCalendarDate,
-    ({ tags }) => tags.bestBefore || tags.article || tags.periodPart === 3,
+    term =>
+      term.text === ',' ||
+      term.tags.periodPart === LAST_PERIOD_PART ||
+      hasTag(term, ['bestBefore', 'article', 'weekday']),
   );
   if (dates.length !== 1) {
     return null;

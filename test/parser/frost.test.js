@@ -45,6 +45,18 @@ test.each([
     'Start indoors 6 weeks before last frost and plant outdoors after last frost',
     [['indoor', 'lastFrost', -6, -6]],
   ],
+  [
+    'Start seeds 4 to 6 weeks before the last frost',
+    [['indoor', 'lastFrost', -6, -4]],
+  ],
+  [
+    'Start indoors in a warm, well-lit area 6 weeks before planting outdoors',
+    [['indoor', 'lastFrost', -6, -6]],
+  ],
+  [
+    'When to sow outside: Recommended. 1 to 2 weeks after your last frost date',
+    [['outdoor', 'lastFrost', 1, 2]],
+  ],
   ['Buiten zaaien na de laatste nachtvorst', [['outdoor', 'lastFrost', 0, 4]]],
   [
     '4 Wochen vor dem letzten Frost vorziehen',

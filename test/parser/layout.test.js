@@ -39,6 +39,11 @@ const TABLES = {
     ['1 cm', '30 cm'],
     ['Depth', 'Rows'],
   ],
+  'wrapped labels': [
+    ['Sow', 'Harvest', 'Sowing', 'Row'],
+    ['outdoors', '', 'Depth', 'Spacing'],
+    ['Mar-Apr', 'Jul-Aug', '1 cm', '30 cm'],
+  ],
   'two pairs in each row': [
     ['Sow', 'Mar-Apr', 'Depth', '1 cm'],
     ['Harvest', 'Jul-Aug', 'Rows', '30 cm'],

@@ -65,6 +65,17 @@ describe('assigns each length by the words around it', () => {
     ['Spacing (plant/row): 6"/18"', { plant: 152, row: 457 }],
     ['Transplant to 3" pots, then set out 18" apart', { plant: 457 }],
     ['Prick out 5cm apart in trays. Plant out 30cm apart.', { plant: 300 }],
+    ['Thin to 10cm and later to 20cm apart', { plant: 200 }],
+    ['Depth ........ 1/8"', { depth: 3 }],
+    ['Sow 1cm (%") deep, in rows 12° apart', { depth: 10, row: 305 }],
+    [
+      'Planter à 50 cm sur des lignes distantes de 70 cm',
+      { plant: 500, row: 700 },
+    ],
+    [
+      'Tracer des sillons de 1 cm de profondeur tous les 30 cm',
+      { depth: 10, row: 300 },
+    ],
     [
       'Afstand tussen de rijen 30 cm, in de rij 10 cm',
       { plant: 100, row: 300 },
@@ -106,6 +117,8 @@ describe('reads no length from', () => {
     ['Voldoende voor 2 m2', {}],
     ['Deep red roots 20cm long', {}],
     ['Harvest at 10cm', {}],
+    ['Plants grow 60-90cm', {}],
+    ['Planting Depth Seed Spacing\n1/4" 2"', {}],
     ['Mulch 5cm deep', {}],
   ]);
 });

@@ -49,6 +49,12 @@ describe('reads every way of writing a period', () => {
     ['Semez de mars-avril à juin-juillet', { outdoor: [3, 4, 5, 6, 7] }],
     ['Semez dès février sous abri', { indoor: [2, 3] }],
     ["Semez au printemps ou à l'automne", { outdoor: [3, 4, 5, 9, 10, 11] }],
+    ['Blooms from midsummer until frost', { harvest: [7, 8, 9, 10] }],
+    [
+      'Zaaien 3-5 Bloei 6-7 Hoogte 40 cm',
+      { outdoor: [3, 4, 5], harvest: [6, 7] },
+    ],
+    ['Von Juli bis August laufend durchpflücken', { harvest: [7, 8] }],
     ['Floraison de juin aux gelées', { harvest: [6, 7, 8, 9, 10] }],
     ['Bloeit van juli tot de eerste nachtvorst', { harvest: [7, 8, 9, 10] }],
   ]);
@@ -78,6 +84,10 @@ describe('assigns each period to its method', () => {
       { indoor: [3], outdoor: [5] },
     ],
     ['For an early crop, sow under glass in February.', { indoor: [2] }],
+    ['Sow indoors/outdoors: April', { indoor: [4], outdoor: [4] }],
+    ['Sow in March. Place in a propagator at 20°C.', { indoor: [3] }],
+    ['In april zaaien. Kiemt binnen 20 dagen.', { outdoor: [4] }],
+    ['Voor een vroege oogst in januari onder glas zaaien.', { indoor: [1] }],
     ['Sow early crops in March.', { outdoor: [3] }],
     [
       'Zaai in maart binnen voor of vanaf mei direct buiten.',
@@ -153,6 +163,8 @@ describe('tolerates recognition errors', () => {
     ['Sowindoors FebruarytoMarch', { indoor: [2, 3] }],
     ['S0w outdo0rs ApriI - Juiy', { outdoor: [4, 5, 6, 7] }],
     ['Harvcst: Aug-0ct', { harvest: [8, 9, 10] }],
+    ['Ernte: Mal-Juli', { harvest: [5, 6, 7] }],
+    ['Aussaat: UI-V', { outdoor: [3, 4, 5] }],
     ['Zaaien: maart Um mei', { outdoor: [3, 4, 5] }],
     ['Semis sous chassis de fevrier a mars', { indoor: [2, 3] }],
   ]);

@@ -24,6 +24,13 @@ describe('readMonths', () => {
     ['Mar-Apr, Aug-Sep', [3, 4, 8, 9]],
     ['Jan Feb Mar Apr May Jun Jul', [1, 2, 3, 4, 5, 6, 7]],
     ['may', [5]],
+    ['apr t/m jun', [4, 5, 6]],
+    ['7 t/m 9', [7, 8, 9]],
+    ['Mar 15 - Jun 1', [3, 4, 5, 6]],
+    ['March 1st', [3]],
+    ['15-Mar', [3]],
+    ['Mar..May', [3, 4, 5]],
+    ['Mar\nApr', [3, 4]],
     ['spring', [3, 4, 5]],
     ['late summer', [8]],
     ['from March', [3, 4]],
@@ -84,6 +91,7 @@ test.each([
 test.each([
   ['7-14', 14],
   ['10.0', 10],
+  ['7-14 d', 14],
   ['2 weeks', 14],
   ['2 à 3 semaines', 21],
   ['3 cm', null],
@@ -106,6 +114,10 @@ describe('readDate', () => {
     ['2028-06-14T00:00:00.000Z', '2028-06-14'],
     ['14.06.2028', '2028-06-14'],
     ['12/31/2028', '2028-12-31'],
+    ['12/31/2028 12:00:00 AM', '2028-12-31'],
+    ['20281231', '2028-12-31'],
+    ['Sunday, December 31, 2028', '2028-12-31'],
+    ['Sonntag, 31. Dezember 2028', '2028-12-31'],
   ])('reads %j', (text, date) => {
     expect(readDate(text)).toEqual({ date });
   });

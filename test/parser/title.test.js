@@ -39,6 +39,7 @@ test.each([
   ['NEW! Carrot Flyaway F1 sweet and fly resistant', 'Carrot', 'Flyaway F1'],
   ['Grow your own Radish Sparkler', 'Radish', 'Sparkler'],
   ['Lettuce Little Gem £1.99', 'Lettuce', 'Little Gem'],
+  ['Squash, Summer\nEarly Prolific', 'Squash', 'Early Prolific'],
   ['Haricot nain Contender', 'Haricot nain', 'Contender'],
   ['Graines de radis de 18 jours', 'Radis', 'de 18 jours'],
   ['ROTE BETE DETROIT 2', 'Rote Bete', 'Detroit 2'],

@@ -1,5 +1,5 @@
 import { expandMonthRange, shiftMonth } from '../../utils/months';
-import { hasTag, isUnknownWord } from '../text/terms';
+import { containsTag, hasTag, isUnknownWord } from '../text/terms';
 
 // A season is also an adjective: "winter lettuce", "for a summer crop".
 const isSeasonOfEvent = ({ time, before, after }) => {
@@ -55,6 +55,7 @@ export const resolveMonths = events => {
         previous.sentence === event.sentence &&
         previous.activity === event.activity &&
         !previous.time.isRange &&
+        !containsTag(event.before, ['or']) &&
         event.before.at(-1).tags.rangeTo;
       if (closesRange) {
         previous.months = expandMonthRange(

@@ -47,7 +47,7 @@ export const getMethod = items =>
   METHODS.find(method => containsTag(items, [method]));
 
 const opensAlternative = clause =>
-  containsTag(clause.slice(0, 2), ['or', 'and']);
+  clause[0].text === '/' || containsTag(clause.slice(0, 2), ['or', 'and']);
 
 const opensNextStep = clause =>
   containsTag(clause.slice(0, 2), ['clauseBreak']);
@@ -60,13 +60,15 @@ const splitAtTimes = clause => {
     .some(isKeyword);
   const parts = [[]];
   clause.forEach((item, index) => {
+    // What follows "6 weeks before" is about planting out.
+    const isAnchor = clause[index - 1]?.anchor === 'transplant';
     const startsPart = isLabelFirst
       ? isKeyword(item) &&
         hasTime(clause.slice(index)) &&
         (getActivity(item) || getMethod(parts.at(-1)))
       : isTime(item) &&
         parts.at(-1).slice(parts.at(-1).findIndex(isTime)).some(isKeyword);
-    if (startsPart && hasTime(parts.at(-1))) {
+    if ((startsPart || isAnchor) && hasTime(parts.at(-1))) {
       parts.push([]);
     }
     parts.at(-1).push(item);
@@ -77,14 +79,25 @@ const splitAtTimes = clause => {
 const findActivity = (clauses, index, context) => {
   const clause = clauses[index];
   const timeIndex = clause.findIndex(isTime);
-  const ownActivity =
-    getLastActivity(clause.slice(0, timeIndex)) ??
-    getFirstActivity(clause.slice(timeIndex));
+  const [leading, trailing] = [
+    getLastActivity(clause.slice(0, timeIndex)),
+    getFirstActivity(clause.slice(timeIndex)),
+  ];
+  // "Für eine frühe Ernte im März säen"
+  const isPurpose =
+    leading === 'harvest' &&
+    trailing === 'sow' &&
+    hasTag(clause[0], ['clauseBreak', 'before']);
+  const ownActivity = isPurpose ? trailing : (leading ?? trailing);
   const hasMethod = containsTag(clause, ['indoor', 'outdoor']);
   if (ownActivity) {
     return ownActivity;
   }
-  if (!hasMethod && countUnknownWords(clause) > MAX_UNKNOWN_WORD_COUNT) {
+  if (
+    !hasMethod &&
+    !clause[timeIndex].weekOffsets &&
+    countUnknownWords(clause) > MAX_UNKNOWN_WORD_COUNT
+  ) {
     return null;
   }
   const earlier = getLastActivity(clauses.slice(0, index).flat());

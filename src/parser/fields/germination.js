@@ -31,6 +31,10 @@ const findTopic = (
   tags,
 ) => {
   const { items } = sentence;
+  const sentenceItems = items.filter(
+    (item, itemIndex) =>
+      itemIndex <= items.indexOf(value) || !item.tags.otherTemperature,
+  );
   // A few words continue the sentence before them: "Germinate at 16 °C. Takes 7 days."
   const earlierItems =
     items.length <= MAX_FRAGMENT_LENGTH &&
@@ -40,7 +44,7 @@ const findTopic = (
     previousSentence?.items;
   return (
     findNearest(clause, index, tags) ??
-    findNearest(items, items.indexOf(value), tags) ??
+    findNearest(sentenceItems, items.indexOf(value), tags) ??
     (earlierItems
       ? findNearest(earlierItems, earlierItems.length, tags)
       : undefined)
@@ -95,7 +99,7 @@ const toTemperatureCandidate = mention => {
     germTempMaxC: bound === 'minimum' ? null : value.maxC,
     sentence,
     rank:
-      (topic?.tags.germinate ? 4 : 0) +
+      (topic?.tags.germinate && sentence.items.includes(topic) ? 4 : 0) +
       (bound ? 0 : 2) +
       (containsTag(clause, ['optimum']) ? 1 : 0),
   };

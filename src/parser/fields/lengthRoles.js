@@ -2,6 +2,7 @@ import { containsTag, hasTag } from '../text/terms';
 
 export const MAX_COVER_MM = 50;
 const MAX_SUFFIX_DISTANCE = 4;
+const MAX_BARE_PREFIX_LENGTH = 3;
 
 // From the most specific keyword to the least.
 const SUFFIX_ROLES = [
@@ -23,16 +24,21 @@ export const isLength = item => item.kind === 'length';
 const findSuffixKeyword = ({ prefix, suffix, hasNextLength }) => {
   const index = suffix
     .slice(0, MAX_SUFFIX_DISTANCE)
-    .findIndex(item => item.isValue || hasTag(item, SUFFIX_ROLES));
+    .findIndex(
+      item =>
+        item.isValue ||
+        hasTag(item, SUFFIX_ROLES) ||
+        (hasNextLength && item.tags.row),
+    );
   const keyword = suffix[index];
-  if (!keyword || keyword.isValue || (keyword.tags.noun && index > 0)) {
+  if (!getRole(keyword, SUFFIX_ROLES) || (keyword.tags.noun && index > 0)) {
     return null;
   }
   const labelsNextValue =
     suffix[index + 1]?.text === ':' ||
     (hasNextLength &&
       !keyword.tags.postfix &&
-      containsTag(prefix, PREFIX_ROLES));
+      containsTag(prefix.slice(-2), PREFIX_ROLES));
   if (labelsNextValue) {
     return null;
   }
@@ -109,13 +115,22 @@ const findImpliedRole = ({
     return 'depth';
   }
   // "Depth (cm): 1", "Thin the seedlings, when large enough, to 15 cm"
-  return prefix.length <= 3 && !suffix[0]?.isValue
-    ? findPrefixRole(lead)
-    : null;
+  if (prefix.length > MAX_BARE_PREFIX_LENGTH || suffix[0]?.isValue) {
+    return null;
+  }
+  return (
+    findPrefixRole(lead) ??
+    (containsTag(lead, ['transplant']) && !isShallow ? 'spacing' : null)
+  );
 };
 
 const findRole = (context, suffixKeyword) => {
-  if (isOtherMeasurement(context)) {
+  // A row of headers above a row of values, each recognized as one line.
+  const isMergedTable =
+    context.suffix.length === 0 &&
+    context.hasNextLength &&
+    context.prefix.filter(item => hasTag(item, PREFIX_ROLES)).length > 1;
+  if (isMergedTable || isOtherMeasurement(context)) {
     return null;
   }
   if (isCover(context)) {

@@ -14,8 +14,7 @@ const PLANT_SPACING_RANKS = {
   seed: 0,
   unspecified: 1,
   plant: 2,
-  thin: 3,
-  transplant: 4,
+  final: 3,
 };
 
 // A bare "30 cm apart" continues the subject of the sentence: "in drills 1 cm deep
@@ -28,24 +27,23 @@ const continuesRows = ({ value, clause, earlierItems }) => {
     value.lengthMm >= MIN_IMPLIED_ROW_SPACING_MM &&
     !containsTag(
       [...sinceRow, ...clause],
-      ['thin', 'transplant', 'plant', 'noun', 'every'],
+      ['thin', 'transplant', 'plant', 'noun'],
     ) &&
-    sinceRow.every(item => !isLength(item) || item.lengthMm <= MAX_COVER_MM)
+    sinceRow.every(
+      item =>
+        item.unit !== 'seed' &&
+        (!isLength(item) || item.lengthMm <= MAX_COVER_MM),
+    )
   );
 };
 
-const rankPlantSpacing = ({ role, clause, earlierItems }) => {
+const rankPlantSpacing = ({ value, role, clause, earlierItems }) => {
   const step = [...earlierItems, ...clause].findLast(item =>
     hasTag(item, ['thin', 'transplant', 'sow']),
   );
-  if (step?.tags.thin) {
-    return PLANT_SPACING_RANKS.thin;
-  }
-  if (step?.tags.transplant) {
-    // Seedlings that are pricked out into trays will move again.
-    return PLANT_SPACING_RANKS[
-      containsTag(clause, ['container']) ? 'seed' : 'transplant'
-    ];
+  if (step && !step.tags.sow) {
+    // Plants that are thinned or moved more than once end at the widest spacing.
+    return PLANT_SPACING_RANKS.final + value.lengthMm;
   }
   if (role === 'plantSpacing') {
     return PLANT_SPACING_RANKS.plant;
@@ -77,7 +75,10 @@ const listCandidates = length => {
   if (value.crossLengthMm) {
     return listCrossCandidates(length);
   }
-  if (!role || role === 'size') {
+  // Seedlings that are pricked out into trays will move again.
+  const isTemporary =
+    containsTag(clause, ['transplant']) && containsTag(clause, ['container']);
+  if (!role || role === 'size' || isTemporary) {
     return [];
   }
   if (role === 'depth' || role === 'cover') {

@@ -55,9 +55,12 @@ const toQuantityCandidate = ({ value, index, clause, sentence }) => {
     clause.slice(Math.max(index - 4, 0), index + 2),
     ['contents'],
   );
+  const [slash, denominator] = sentence.items.slice(
+    sentence.items.indexOf(value) + 1,
+  );
   const isRate =
     next?.tags.per ||
-    sentence.items[sentence.items.indexOf(value) + 1]?.text === '/' ||
+    (slash?.text === '/' && denominator?.tags.unit) ||
     previous?.tags.per;
   if (
     isRate ||

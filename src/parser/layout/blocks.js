@@ -6,6 +6,10 @@ const MAX_LINE_PITCH = 3.2;
 const MAX_WORD_GAP = 0.6;
 const MAX_STRETCHED_WORD_GAP = 2.5;
 
+const MAX_UNSPANNED_WORD_GAP = 1.3;
+
+const MAX_CELL_TERM_COUNT = 6;
+
 const getGap = (left, right) =>
   (right.box.left - left.box.right) /
   Math.max(left.box.height, right.box.height);
@@ -29,6 +33,12 @@ const joinCells = (row, isFragment) => {
 export const joinFragments = row =>
   joinCells(row, (left, right) => getGap(left, right) < MAX_WORD_GAP);
 
+const areTableCells = (left, right) =>
+  left.role === right.role &&
+  left.role !== 'text' &&
+  Math.max(left.terms.length, right.terms.length) <= MAX_CELL_TERM_COUNT &&
+  (right.role === 'value' || isCapitalized(right.text));
+
 /**
  * Joins the pieces of justified or widely spaced prose. A gap between columns
  * continues in the next row, while a gap between words has text above or below it.
@@ -38,21 +48,22 @@ export const joinStretchedProse = rows =>
     const neighbours = [rows[index - 1], rows[index + 1]].flatMap(
       other => other?.slice(0, NEIGHBOUR_COUNT) ?? [],
     );
-    return joinCells(
-      row,
-      (left, right) =>
-        getGap(left, right) < MAX_STRETCHED_WORD_GAP &&
-        (left.role !== right.role ||
-          left.role === 'text' ||
-          !isCapitalized(right.text)) &&
-        !(left.role === 'value' && right.role === 'value') &&
-        neighbours.some(
-          ({ box, role }) =>
-            role !== 'label' &&
-            box.left < left.box.right &&
-            box.right > right.box.left,
-        ),
-    );
+    return joinCells(row, (left, right) => {
+      const isSpanned = neighbours.some(
+        ({ box, role }) =>
+          role !== 'label' &&
+          box.left < left.box.right &&
+          box.right > right.box.left,
+      );
+      const maxGap = isSpanned
+        ? MAX_STRETCHED_WORD_GAP
+        : MAX_UNSPANNED_WORD_GAP;
+      return (
+        !areTableCells(left, right) &&
+        getGap(left, right) < maxGap &&
+        (isSpanned || right.role === 'value')
+      );
+    });
   });
 
 const getPitch = (upper, lower) =>

@@ -8,6 +8,7 @@ const OPEN_END = /[,:;(/&-]$/;
 const CLOSED_END = /[.!?]$/;
 const MIN_PROSE_TERM_COUNT = 4;
 const MAX_LABEL_TERM_COUNT = 5;
+const MAX_LABELLED_TERM_COUNT = 8;
 
 // Words that cannot end a sentence, and words that cannot start one.
 const LEADING_TAGS = [
@@ -58,18 +59,22 @@ const endsWithValue = ({ terms }) =>
 const isLabelAndValue = (previous, line) =>
   previous.role === 'label' && line.role === 'value';
 
+// Without a frame, a line is as wide as its number of characters.
+const getRight = line => line.box?.right ?? line.text.length;
+
 // The first word of `line` would not have fitted at the end of `previous`.
 const isFullLine = (previous, line, rightMargin) => {
-  if (
-    !previous.box ||
-    (previous.text.includes(':') &&
-      previous.terms.length <= MAX_LABEL_TERM_COUNT + 3)
-  ) {
-    return false;
-  }
-  const characterWidth = (line.box.right - line.box.left) / line.text.length;
+  const isLabelled =
+    previous.text.includes(':') &&
+    previous.terms.length <= MAX_LABELLED_TERM_COUNT;
+  const characterWidth = line.box
+    ? (line.box.right - line.box.left) / line.text.length
+    : 1;
   const wordLength = line.text.split(' ')[0].length + 2;
-  return previous.box.right + wordLength * characterWidth > rightMargin;
+  return (
+    !isLabelled &&
+    getRight(previous) + wordLength * characterWidth > rightMargin
+  );
 };
 
 // German nouns and text in capitals start with a capital in mid-sentence.
@@ -183,7 +188,7 @@ const isBrokenWord = (previous, line) =>
 /** Joins the lines of a block into paragraphs: wrapped prose, or a label and value. */
 export const joinParagraphs = lines => {
   const rightMargin = lines.reduce(
-    (right, { box }) => Math.max(right, box?.right ?? right),
+    (right, line) => Math.max(right, getRight(line)),
     -Infinity,
   );
   const paragraphs = [];

@@ -9,6 +9,8 @@ const isShortPhrase = ({ terms, text }) =>
   !terms.some(isValueTerm) &&
   !/[.:]$/.test(text);
 
+const hasValue = row => row.some(cell => cell.role === 'value');
+
 const joinLabel = (upper, lower, languages) => {
   const joined = describeLine(
     { ...upper, text: `${upper.text} ${lower.text}` },
@@ -30,12 +32,15 @@ export const joinWrappedLabels = (rows, languages) => {
   const result = [];
   for (const row of rows) {
     const upperRow = result.at(-1) ?? [];
+    // A row with values of its own continues no row that has values too.
+    const hasOwnValues = hasValue(upperRow) && hasValue(row);
     const remainingCells = row.filter(cell => {
       const index = upperRow
         .slice(0, NEIGHBOUR_COUNT)
         .findIndex(upper => cell.box && getOverlap(upper, cell) > 0);
       const label =
         upperRow.length > 1 &&
+        !hasOwnValues &&
         index >= 0 &&
         isShortPhrase(upperRow[index]) &&
         !cell.terms.some(isValueTerm) &&

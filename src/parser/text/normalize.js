@@ -4,6 +4,7 @@ const SINGLE_QUOTES = /[‘’‚′`´]/g;
 const DEGREE_SIGNS = /[º˚]/g;
 const VULGAR_FRACTIONS = /[¼-¾⅐-⅞]/g;
 const LIGATURES_AND_SIGNS = /[ﬀ-ﬄĲĳ℃℉Ⅰ-Ⅻ]/g;
+const DOTTED_RANGE = /(\w)\.{2,3}(?=\w)/g;
 const DOT_LEADER = /(?:[._·…] ?){4,}/g;
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTERS = /[\x00-\x09\x0b-\x1f]/g;
@@ -23,6 +24,7 @@ export const normalizeCharacters = text =>
     .replace(/⁄/g, '/')
     .replace(/×/g, 'x')
     .replace(DOT_LEADER, ': ')
+    .replace(DOTTED_RANGE, '$1-')
     .replace(HORIZONTAL_SPACE, ' ')
     .trim();
 
@@ -48,6 +50,9 @@ const MISREAD_ROMAN_NUMERAL =
 const ZERO_IN_WORD = /(^|[^\d.,])0(?=[A-Za-z]{2}|[wW]\b)/g;
 const ONE_IN_WORD = /([A-Za-z]{2})1(?=[a-z]{3})/g;
 
+export const addLeadingZeros = text =>
+  text.replace(MISSING_LEADING_ZERO, (match, boundary) => `${boundary}0.`);
+
 const repairDigits = (match, boundary, run) =>
   /\d/.test(run)
     ? boundary + run.replace(/[lI|OoS]/g, letter => DIGIT_BY_LETTER[letter])
@@ -55,7 +60,7 @@ const repairDigits = (match, boundary, run) =>
 
 /** Undoes the errors that text recognition makes in numbers, units and spaces. */
 export const repairRecognitionErrors = text =>
-  text
+  addLeadingZeros(text)
     .replace(ZERO_IN_WORD, '$1o')
     .replace(ONE_IN_WORD, '$1l')
     .replace(MISREAD_DEGREE_SIGN, '$1°')
@@ -69,6 +74,5 @@ export const repairRecognitionErrors = text =>
       (match, letter) => `${DIGIT_BY_LETTER[letter]}cm`,
     )
     .replace(LONE_ONE_BEFORE_UNIT, (match, boundary) => `${boundary}1`)
-    .replace(MISSING_LEADING_ZERO, (match, boundary) => `${boundary}0.`)
     .replace(SPLIT_DECIMAL, '0$1')
     .replace(LOST_SPACE_BEFORE_CAPITAL, '$1 ');

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
-import { getLexicon } from './lexicon';
+import { getLexicon, matchPhrase } from './lexicon';
 
+const MIN_MODIFIER_LENGTH = 2;
 const MIN_MONTH_LENGTH = 3;
 const MIN_CONFUSION_LENGTH = 4;
 const MIN_EDIT_LENGTH = 7;
@@ -86,6 +87,17 @@ const splitJoinedWords = (word, language, maxCount) => {
   return null;
 };
 
+// The last part of a Dutch or German compound decides its meaning: "Haupternte".
+const findCompoundHead = (word, language) => {
+  for (let index = MIN_MODIFIER_LENGTH; index < word.length; index += 1) {
+    const text = word.slice(index);
+    if (matchPhrase([{ text }], 0, language)?.tags.compoundHead) {
+      return [text];
+    }
+  }
+  return null;
+};
+
 const correctWord = (word, language) => {
   const knownWord =
     findConfusedWord(word) ??
@@ -96,7 +108,7 @@ const correctWord = (word, language) => {
   const parts = splitJoinedWords(word, language, MAX_JOINED_WORD_COUNT);
   return parts?.some(part => part.length >= MIN_CONFUSION_LENGTH)
     ? parts
-    : null;
+    : findCompoundHead(word, language);
 };
 
 const getMonth = word => getLexicon().monthByWord.get(word);

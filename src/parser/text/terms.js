@@ -44,16 +44,19 @@ export const rankLanguages = text =>
 
 // A word or two of another language is likely a coincidence: English "large" is a
 // French keyword.
-const listPresentLanguages = (languages, votes, packetLanguage) =>
-  languages.filter(
-    language =>
-      language === packetLanguage ||
-      votes.get(language) >=
-        Math.min(
-          (votes.get(languages[0]) - PACKET_LANGUAGE_VOTE) / 3,
-          MIN_VOTE_COUNT,
-        ),
+const listPresentLanguages = (tokens, packetLanguages) => {
+  const [packetLanguage] = packetLanguages;
+  const votes = countVotes(tokens);
+  const minVoteCount = Math.min(
+    Math.max(...votes.values()) / 3,
+    MIN_VOTE_COUNT,
   );
+  votes.set(packetLanguage, votes.get(packetLanguage) + PACKET_LANGUAGE_VOTE);
+  return sortByVotes(packetLanguages, votes).filter(
+    language =>
+      language === packetLanguage || votes.get(language) >= minVoteCount,
+  );
+};
 
 // The likeliest language that knows a word decides its meaning: "lente" is a
 // season in Dutch and an adjective in French.
@@ -85,19 +88,14 @@ const isAbbreviationDot = (term, previous, next) =>
 
 /**
  * Splits `text` into terms: tokens with the `tags` that the language tables give
- * them, one term for a whole phrase. `packetLanguages` breaks ties between the
- * languages of `text`.
+ * them, one term for a whole phrase. `packetLanguages` is the result of
+ * `rankLanguages` for the whole packet; without it every language counts.
  */
-export const readTerms = (text, packetLanguages = Object.keys(LANGUAGES)) => {
-  const [packetLanguage] = packetLanguages;
-  const tokens = correctSpelling(tokenize(text), packetLanguage);
-  const votes = countVotes(tokens);
-  votes.set(packetLanguage, votes.get(packetLanguage) + PACKET_LANGUAGE_VOTE);
-  const languages = listPresentLanguages(
-    sortByVotes(packetLanguages, votes),
-    votes,
-    packetLanguage,
-  );
+export const readTerms = (text, packetLanguages) => {
+  const tokens = correctSpelling(tokenize(text), packetLanguages?.[0]);
+  const languages = packetLanguages
+    ? listPresentLanguages(tokens, packetLanguages)
+    : sortByVotes(Object.keys(LANGUAGES), countVotes(tokens));
   const terms = [];
   for (let index = 0; index < tokens.length;) {
     const token = tokens[index];

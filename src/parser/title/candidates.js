@@ -137,6 +137,9 @@ const isFiller = term =>
     'transplant',
   ]);
 
+export const isCropModifier = terms =>
+  terms.every(term => term.tags.cropPrefix);
+
 const describePart = (text, line, languages) => {
   // A name is no misspelt keyword: "Bloomwell" is not "bloom well".
   const terms = readTerms(text, languages).map(term =>
@@ -154,7 +157,10 @@ const describePart = (text, line, languages) => {
     quotedText: quoted && quoted[1] + (quoted[2] ?? ''),
     latinCrops: findLatinCrops(text, mentions[0]),
     isSlogan: isSlogan(text, words, languages),
-    isFiller: words.every(isFiller) && mentions.length === 0,
+    // In "Pepper (Hot)" and "Squash, Summer" the second part is a kind of crop.
+    isFiller:
+      (words.every(isFiller) && mentions.length === 0) ||
+      (!line.text.startsWith(text) && isCropModifier(terms)),
     isCompany:
       words.length > 1 &&
       containsTag(words, ['company']) &&

@@ -45,7 +45,11 @@ const readNameAndVariety = (title, candidates) => {
   const ownLine = parts.map(part => part.quotedText ?? part.text).join(' ');
   const hasRemainder = leadingText !== '' || trailingText !== '';
   const isRemainderVariety =
-    /\d/.test(trailingText) || !isClearVariety(parts, title);
+    /\d/.test(trailingText) ||
+    !(
+      isClearVariety(parts, title) ||
+      (parts.length > 0 && title.isTrailingModifier)
+    );
   if (!hasRemainder || !isRemainderVariety) {
     return {
       name: [leadingText, name, trailingText].filter(Boolean).join(' '),

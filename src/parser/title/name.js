@@ -2,7 +2,7 @@ import { getMedian } from '../layout/geometry';
 import { pickBest } from '../sentences';
 import { hasTag } from '../text/terms';
 import { isCapitalized } from '../text/tokenize';
-import { countWords } from './candidates';
+import { countWords, isCropModifier } from './candidates';
 
 const MIN_UNKNOWN_NAME_SIZE_RATIO = 1.55;
 const MIN_RENAMED_CROP_SIZE_RATIO = 2.3;
@@ -72,6 +72,7 @@ const splitTitle = ({ text, terms }, mention, language) => {
     leadingText: leadingWords.every(term => hasTag(term, ['article', 'common']))
       ? ''
       : text.slice(leadingWords[0].start, startIndex).trim(),
+    isTrailingModifier: trailing.length > 0 && isCropModifier(trailing),
     trailingText: sliceText(
       text,
       trailing.slice(
@@ -108,7 +109,12 @@ const toCropTitle = (candidate, index, language) => {
   const isWholeLine = countWords(parts.name) === countWords(candidate.text);
   const isInProse =
     candidate.isSlogan && mention.startIndex > 0 && !isCapitalized(parts.name);
-  const isCategory = candidate.terms.every(term => term.tags.type);
+  const isCategory = candidate.terms.some(
+    term =>
+      term.tags.type &&
+      term.start <= mention.startIndex &&
+      term.end >= mention.endIndex,
+  );
   const weight =
     (isWholeLine ? 1 : 0.55) *
     (mention.isExact ? 1 : 0.75) *

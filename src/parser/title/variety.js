@@ -123,7 +123,7 @@ export const findVarietyParts = (candidates, title) => {
       candidate.quotedText ||
       (HYBRID_MARK.test(candidate.text) &&
         isPossibleVariety(candidate) &&
-        !candidate.isSlogan &&
+        (!candidate.isSlogan || candidate.text.endsWith(' F1')) &&
         candidate.text !== 'F1'),
   );
   const isBrandLike = candidate =>

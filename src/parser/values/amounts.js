@@ -1,4 +1,4 @@
-import { hasTag, skipTerms } from '../text/terms';
+import { containsTag, hasTag, skipTerms } from '../text/terms';
 
 const FRACTION_DENOMINATORS = [2, 3, 4, 8, 16, 32];
 // "a" is "à" in a text that is too short to reveal its language.
@@ -129,11 +129,11 @@ const canFormRange = (low, high, separator) => {
   );
 };
 
-const isRangeSeparator = (term, low, previous) =>
+const isRangeSeparator = (term, low, precedingTerms) =>
   term.tags.rangeTo ||
   RANGE_TEXTS.includes(term.text) ||
   (term.tags.or && low.unit === null) ||
-  (term.tags.and && previous?.tags.between);
+  (term.tags.and && containsTag(precedingTerms, ['between']));
 
 /**
  * Reads a number or a range at `terms[index]` as `{low, high, endIndex}`, or null.
@@ -156,7 +156,11 @@ export const readAmount = (terms, index) => {
   }
   const high =
     separator &&
-    isRangeSeparator(separator, low, terms[index - 1]) &&
+    isRangeSeparator(
+      separator,
+      low,
+      terms.slice(Math.max(index - 2, 0), index),
+    ) &&
     readBound(
       terms,
       skipTerms(terms, low.endIndex + 1, term => term.tags.maximum),

@@ -66,6 +66,13 @@ export const readFrostTiming = (terms, index) => {
   if (!anchor || !isAnchor(anchor)) {
     return null;
   }
+  // "from July until frost" is a period.
+  if (
+    terms[index].tags.from &&
+    containsTag(terms.slice(startIndex, anchorIndex), ['rangeTo'])
+  ) {
+    return null;
+  }
   const weekOffsets = offsets?.weekOffsets ?? null;
   if (!anchor.tags.frost) {
     // The anchor stays unread, since a time of its own may follow it.

@@ -40,7 +40,9 @@ const endsValue = (term, isRoman) =>
   !term ||
   (term.kind === 'mark'
     ? !term.tags.unit && !'-%/'.includes(term.text)
-    : isRoman || hasTag(term, [...PERIOD_LABEL_TAGS, 'and', 'or']));
+    : isRoman ||
+      (hasTag(term, [...PERIOD_LABEL_TAGS, 'and', 'or', 'size', 'depth']) &&
+        !term.tags.postfix));
 
 // Month numbers need a sowing or harvest label directly before them.
 const readNumericPeriod = (terms, index, label) => {
@@ -117,6 +119,10 @@ export const groupValues = (terms, text, options) => {
     const value = readValue(terms, index, items, options);
     const first = terms[index];
     index = value?.endIndex ?? index + 1;
+    // Before a duration, Dutch "binnen" means "within" and not "indoors".
+    if (value?.kind === 'duration' && items.at(-1)?.tags.approximately) {
+      items.pop();
+    }
     items.push(
       value
         ? {
