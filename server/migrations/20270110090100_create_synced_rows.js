@@ -1,5 +1,5 @@
-// In each table, edit_times maps a merge group to its edit time in epoch
-// milliseconds, and changed_at is the server timestamp that pulls page by.
+// In each table, edit_times holds the edit times of src/sync/mergeWrite.js, and
+// changed_at is the server timestamp that pulls page by.
 // Devices choose ids, so every key includes user_id.
 export const up = knex =>
   knex.raw(`

@@ -17,6 +17,8 @@ import { createRowRouter } from './routes/rows.js';
 import { createSessionRouter } from './routes/sessions.js';
 import { createSyncRouter } from './routes/sync.js';
 
+// Faster than the default level, 6, for about 8% more bytes in a sync page.
+const GZIP_LEVEL = 3;
 const ROW_PATHS = ['/packets', '/plans', '/settings'];
 const PRIVATE_PATHS = [...ROW_PATHS, '/account', '/media', '/sync'];
 
@@ -40,8 +42,9 @@ export const createApp = dependencies => {
     helmet({
       contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
     }),
-    compression(),
+    compression({ level: GZIP_LEVEL }),
     disableCaching,
+    createHealthRouter(dependencies),
     createPageRouter(dependencies),
   );
 
@@ -65,7 +68,6 @@ export const createApp = dependencies => {
   );
 
   app.use(
-    createHealthRouter(dependencies),
     createCodeRouter(dependencies),
     createSessionRouter(dependencies),
     createAccountRouter(dependencies),

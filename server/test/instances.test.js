@@ -202,6 +202,26 @@ test('answers 503 to a batch whose connection is cut, and accepts it again', asy
   assert.equal(await countPackets(user), 3);
 });
 
+test('recovers when PostgreSQL terminates its connections', async context => {
+  const url = new URL(server.databaseUrl);
+  url.searchParams.set('application_name', 'terminated');
+  const { client } = await startInstance(context, { DATABASE_URL: url.href });
+  const { outcome, release } = await startStalledBatch(
+    context,
+    client,
+    buildPacketPuts(1),
+  );
+
+  await server.database.raw(
+    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = 'terminated'`,
+  );
+  await release();
+
+  assert.equal(await outcome, 503);
+  await client.get('/sync').expect(200);
+});
+
 test('starts while the database is away', async context => {
   const proxy = await startDatabaseProxy(context, server.databaseUrl);
   proxy.disconnect();

@@ -40,14 +40,26 @@ export const upsertRecords = async (database, type, records) => {
   }
   const { tableName, keyColumns, columnsByField } = TABLES[type];
   const fieldColumnPairs = Object.entries(columnsByField);
+  const columns = [
+    ...Object.values(columnsByField),
+    'edit_times',
+    'changed_at',
+  ];
+  const emptyTableRow = Object.fromEntries(
+    columns.map(column => [column, null]),
+  );
   const tableRows = records.map(({ row, editTimes, changedAt }) => {
-    const tableRow = { edit_times: editTimes, changed_at: changedAt };
+    const tableRow = {
+      ...emptyTableRow,
+      edit_times: editTimes,
+      changed_at: changedAt,
+    };
     for (const [field, column] of fieldColumnPairs) {
       tableRow[column] = row[field];
     }
     return tableRow;
   });
-  const assignments = Object.keys(tableRows[0])
+  const assignments = columns
     .filter(column => !keyColumns.includes(column))
     .map(column => `${column} = excluded.${column}`);
   await database.raw(

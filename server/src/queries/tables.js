@@ -3,14 +3,11 @@ import { ROW_TYPES } from '../sync/rowTypes.js';
 const getColumnName = field =>
   field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
-const describeTable = ({ tableName, keyFields, fields, timestampFields }) => ({
+const describeTable = ({ tableName, keyFields, emptyRow }) => ({
   tableName,
   keyColumns: keyFields.map(getColumnName),
   columnsByField: Object.fromEntries(
-    [...keyFields, ...fields, ...timestampFields].map(field => [
-      field,
-      getColumnName(field),
-    ]),
+    Object.keys(emptyRow).map(field => [field, getColumnName(field)]),
   ),
 });
 

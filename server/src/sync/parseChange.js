@@ -51,7 +51,7 @@ const normalizeValue = (field, value) => {
 };
 
 const parseWrite = ({ fields, emptyValues }, row) => {
-  const values = {};
+  const values = { ...emptyValues };
   for (const field of fields) {
     values[field] = normalizeValue(field, row[field] ?? emptyValues[field]);
   }

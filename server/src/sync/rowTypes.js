@@ -10,23 +10,41 @@ const isArraySchema = schema =>
  * A merge group is a list of fields that share one edit time, stored under the
  * name of the first. Each field outside `jointGroups` is a group of its own.
  */
-const defineRowType = ({ schemaName, jointGroups = [], ...rowType }) => {
+const defineRowType = ({
+  schemaName,
+  tableName,
+  keyFields,
+  timestampFields,
+  jointGroups = [],
+}) => {
   const { properties } = schemas[`${schemaName}Fields`];
   const fields = Object.keys(properties);
-  const singleFields = fields.filter(
-    field => !jointGroups.flat().includes(field),
-  );
-  return {
-    ...rowType,
-    writeSchemaName: `${schemaName}Write`,
-    fields,
-    emptyValues: Object.fromEntries(
-      fields.map(field => [
-        field,
-        isArraySchema(properties[field]) ? [] : null,
+  const mergeGroups = [
+    ...jointGroups,
+    ...fields
+      .filter(field => !jointGroups.flat().includes(field))
+      .map(field => [field]),
+  ];
+  // Rows are filled into copies of these templates. V8 turns an object that
+  // gets its many properties one by one into a slow dictionary.
+  const createTemplate = names =>
+    Object.fromEntries(
+      names.map(name => [
+        name,
+        name in properties && isArraySchema(properties[name]) ? [] : null,
       ]),
+    );
+  return {
+    tableName,
+    keyFields,
+    fields,
+    writeSchemaName: `${schemaName}Write`,
+    emptyValues: createTemplate(fields),
+    emptyRow: createTemplate([...keyFields, ...fields, ...timestampFields]),
+    mergeGroups,
+    groupNameByField: new Map(
+      mergeGroups.flatMap(group => group.map(field => [field, group[0]])),
     ),
-    mergeGroups: [...jointGroups, ...singleFields.map(field => [field])],
   };
 };
 
@@ -35,7 +53,7 @@ export const ROW_TYPES = {
   packet: defineRowType({
     schemaName: 'Packet',
     tableName: 'packets',
-    keyFields: ['userId', 'id'],
+    keyFields: ['id', 'userId'],
     timestampFields: ['createdAt', 'updatedAt'],
     jointGroups: [
       ['germTempMinC', 'germTempMaxC'],
@@ -45,7 +63,7 @@ export const ROW_TYPES = {
   plan: defineRowType({
     schemaName: 'Plan',
     tableName: 'plans',
-    keyFields: ['userId', 'id'],
+    keyFields: ['id', 'userId'],
     timestampFields: ['updatedAt'],
   }),
   settings: defineRowType({
