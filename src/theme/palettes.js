@@ -7,7 +7,7 @@ const CONSTANT_COLORS = {
   headerControlSelected: '#FFFFFF',
   onHeaderControlSelected: '#2B4D21',
   cameraBackground: '#14130E',
-  cameraScrim: 'rgba(10, 10, 6, 0.55)',
+  cameraScrim: 'rgba(10, 10, 6, 0.66)',
   cameraControl: 'rgba(70, 69, 62, 0.9)',
   backdrop: '#000000',
   onHarvest: '#1D2611',

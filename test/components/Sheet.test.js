@@ -5,6 +5,7 @@ import { i18n } from '../../src/i18n';
 import { pressButton } from '../helpers/userActions';
 
 const renderSheet = ({ isDirty }) => {
+  jest.useFakeTimers();
   const onClose = jest.fn();
   render(
     <I18nextProvider i18n={i18n}>

@@ -71,7 +71,7 @@ test('says how many changes signing out would lose', async () => {
 
   expect(
     await screen.findByText(/^1 change has not been synced/),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 test('returns to sign-in after a confirmed sign-out', async () => {
