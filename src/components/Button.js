@@ -14,6 +14,11 @@ const COLORS_BY_VARIANT = {
   primary: { background: 'primary', content: 'onPrimary' },
   secondary: { background: 'tintStrong', content: 'primary' },
   danger: { background: 'error', content: 'onError' },
+  camera: { background: 'cameraControl', content: 'onHeader' },
+  cameraPrimary: {
+    background: 'headerControlSelected',
+    content: 'onHeaderControlSelected',
+  },
   text: { background: 'transparent', content: 'accentText' },
 };
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { PACKET_TINTS, createStylesHook } from '../theme';
 import Illustration from './Illustration';
 
-const HEIGHT_PER_WIDTH = 1.36;
+export const HEIGHT_PER_WIDTH = 1.36;
 
 /** Returns the size and corner radius of a packet that is `width` wide. */
 export const getPacketShape = width => ({

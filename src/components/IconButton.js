@@ -5,6 +5,7 @@ import Touchable from './Touchable';
 
 const COLORS_BY_VARIANT = {
   header: { background: 'headerControl', content: 'onHeader' },
+  camera: { background: 'cameraControl', content: 'onHeader' },
   tinted: { background: 'tintStrong', content: 'primary' },
   plain: { background: 'transparent', content: 'text' },
 };

@@ -2,7 +2,7 @@ import moment from 'moment';
 import 'moment/locale/de';
 import 'moment/locale/fr';
 import 'moment/locale/nl';
-import { toLocalInstant } from '../utils/dates';
+import { addDays, getDay, toLocalInstant } from '../utils/dates';
 import { ALL_MONTHS, getMonthRanges } from '../utils/months';
 import { MONTH_FIELD_BY_WINDOW } from '../utils/packets';
 import { formatLength, formatTemperatureRange } from '../utils/units';
@@ -42,6 +42,10 @@ export const createFormatters = ({
   /** `style` is 'long', 'short' or 'initial'. */
   const formatMonth = (month, style = 'long') => monthNames[style][month - 1];
 
+  /** `date` is `YYYY-MM-DD` or `YYYY-MM`; `style` names a date pattern. */
+  const formatDate = (date, style = 'full') =>
+    moment(date).locale(language).format(datePatterns[style]);
+
   const formatRanges = (months, style, joinRange) =>
     getMonthRanges(months)
       .map(({ startMonth, endMonth }) => {
@@ -64,9 +68,14 @@ export const createFormatters = ({
     decimalSeparator,
     formatMonth,
 
-    /** `date` is `YYYY-MM-DD` or `YYYY-MM`; `style` names a date pattern. */
-    formatDate: (date, style = 'full') =>
-      moment(date).locale(language).format(datePatterns[style]),
+    formatDate,
+
+    /** Packets print a month, which is stored as its last day. */
+    formatBestBefore: date =>
+      formatDate(
+        date,
+        getDay(addDays(date, 1)) === 1 ? 'shortMonthYear' : 'full',
+      ),
 
     formatTime: time =>
       moment(toLocalInstant('2000-01-01', time)).format(

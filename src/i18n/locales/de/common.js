@@ -73,4 +73,15 @@ export default {
     status: 'Vorrat',
     notes: 'Notizen',
   },
+  frostEvent: {
+    lastFrost: 'dem letzten Frost',
+    firstFrost: 'dem ersten Frost',
+  },
+  frostWindow: {
+    around: 'Kurz vor oder nach {{frost}}',
+    before_one: '{{weeks}} Woche vor {{frost}}',
+    before_other: '{{weeks}} Wochen vor {{frost}}',
+    after_one: '{{weeks}} Woche nach {{frost}}',
+    after_other: '{{weeks}} Wochen nach {{frost}}',
+  },
 };

@@ -73,4 +73,15 @@ export default {
     status: 'Stock',
     notes: 'Notes',
   },
+  frostEvent: {
+    lastFrost: 'the last frost',
+    firstFrost: 'the first frost',
+  },
+  frostWindow: {
+    around: 'Around {{frost}}',
+    before_one: '{{weeks}} week before {{frost}}',
+    before_other: '{{weeks}} weeks before {{frost}}',
+    after_one: '{{weeks}} week after {{frost}}',
+    after_other: '{{weeks}} weeks after {{frost}}',
+  },
 };

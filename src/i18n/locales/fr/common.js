@@ -73,4 +73,15 @@ export default {
     status: 'Stock',
     notes: 'Notes',
   },
+  frostEvent: {
+    lastFrost: 'la dernière gelée',
+    firstFrost: 'la première gelée',
+  },
+  frostWindow: {
+    around: 'Autour de {{frost}}',
+    before_one: '{{weeks}} semaine avant {{frost}}',
+    before_other: '{{weeks}} semaines avant {{frost}}',
+    after_one: '{{weeks}} semaine après {{frost}}',
+    after_other: '{{weeks}} semaines après {{frost}}',
+  },
 };

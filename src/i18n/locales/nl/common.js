@@ -73,4 +73,15 @@ export default {
     status: 'Voorraad',
     notes: 'Notities',
   },
+  frostEvent: {
+    lastFrost: 'de laatste vorst',
+    firstFrost: 'de eerste vorst',
+  },
+  frostWindow: {
+    around: 'Rond {{frost}}',
+    before_one: '{{weeks}} week voor {{frost}}',
+    before_other: '{{weeks}} weken voor {{frost}}',
+    after_one: '{{weeks}} week na {{frost}}',
+    after_other: '{{weeks}} weken na {{frost}}',
+  },
 };
