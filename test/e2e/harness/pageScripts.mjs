@@ -29,12 +29,19 @@ export const breakWebcam = () => {
 export const installFakeWebcam = initialPhotoBase64 => {
   const image = new Image();
   const canvas = document.createElement('canvas');
-  const drawFrame = () => canvas.getContext('2d').drawImage(image, 0, 0);
+  // The packet lies on a dark table, inside the frame of a portrait picture.
+  const drawFrame = () => {
+    const context = canvas.getContext('2d');
+    const left = (canvas.width - image.width) / 2;
+    context.fillStyle = '#4a3f2e';
+    context.fillRect(0, 0, canvas.width, canvas.height);
+    context.drawImage(image, left, canvas.height * 0.44 - image.height / 2);
+  };
   window.showPhoto = async base64 => {
     image.src = `data:image/jpeg;base64,${base64}`;
     await image.decode();
-    canvas.width = image.width;
-    canvas.height = image.height;
+    canvas.width = image.width * 1.4;
+    canvas.height = image.width * 3;
     drawFrame();
   };
   const initialPhotoPromise = window.showPhoto(initialPhotoBase64);
