@@ -1,10 +1,8 @@
 import { isSouthernHemisphere } from '../planning/frostWindows';
-import {
-  extractGerminationDays,
-  extractTemperatures,
-} from './fields/germination';
+import { extractGerminationDays } from './fields/germinationDays';
 import { extractLengths } from './fields/lengths';
 import { extractDates, extractQuantity } from './fields/packaging';
+import { extractTemperatures } from './fields/temperatures';
 import { extractType } from './fields/type';
 import { extractWindows } from './fields/windows';
 import { arrangeSide, readParagraphs } from './layout';
@@ -82,7 +80,7 @@ export const parsePacket = ({
     ...extractWindows(sentences, frostDates),
     ...extractLengths(sentences),
     ...extractTemperatures(sentences),
-    ...extractGerminationDays(sentences),
+    daysToGerminate: extractGerminationDays(sentences),
     ...extractDates(sentences),
     quantityNote: truncateText(
       extractQuantity(sentences),

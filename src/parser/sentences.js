@@ -69,16 +69,3 @@ export const listValues = (sentences, kind) =>
       ),
     ),
   );
-
-/** Finds the item with one of `tags` that is nearest before `index`, else after it. */
-export const findNearest = (items, index, tags) =>
-  items.slice(0, index).findLast(item => hasTag(item, tags)) ??
-  items.slice(index + 1).find(item => hasTag(item, tags));
-
-/** Returns the first of the `candidates` that have the highest `rank`. */
-export const pickBest = candidates =>
-  candidates.reduce(
-    (best, candidate) =>
-      candidate && (!best || candidate.rank > best.rank) ? candidate : best,
-    null,
-  );

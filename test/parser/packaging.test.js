@@ -15,6 +15,7 @@ test.each([
   ['Packed 03/2027', null],
   ['Germination 92% Tested 11/2026', null],
   ['Lot 2028', null],
+  ['Sow before May 15', null],
   ['Sow by: see flap. Established 1998', null],
 ])('reads the best-before date of %j', (text, expected) => {
   expect(parseBack(text).bestBefore).toBe(expected);

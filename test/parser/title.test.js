@@ -118,6 +118,19 @@ test('takes the name from the Latin name when the title is unreadable', () => {
   );
 });
 
+test('takes a Latin name that is the title as the name', () => {
+  const fields = parseFront(
+    ['Hartwell', 35],
+    ["Orlaya grandiflora 'White Lace'", 90],
+    ['Hardy annual', 25],
+  );
+
+  expect(fields).toMatchObject({
+    name: 'Orlaya grandiflora',
+    variety: 'White Lace',
+  });
+});
+
 test('leaves the name and type empty when no line names a crop', () => {
   const fields = parseFront(['Hartwell', 40], ['Easy to grow', 30]);
 

@@ -1,4 +1,4 @@
-import { pickBest } from '../sentences';
+import { pickBest } from '../ranking';
 import { containsTag, hasTag } from '../text/terms';
 import { isLength, listLengthRoles, MAX_COVER_MM } from './lengthRoles';
 

@@ -1,11 +1,12 @@
 import { getLastDateOfMonth, getYear } from '../../utils/dates';
-import { listValues, pickBest } from '../sentences';
+import { pickBest } from '../ranking';
+import { listValues } from '../sentences';
 import { containsTag, hasTag, isUnknownWord } from '../text/terms';
+import { DATE_TAGS } from '../values/labelledValues';
 
 const MIN_YEAR = 1980;
 const MAX_YEAR = 2060;
 const MIN_UNLABELLED_SEED_COUNT = 4;
-const DATE_TAGS = ['bestBefore', 'packedFor', 'packed', 'reference'];
 const INSTRUCTION_TAGS = [
   'sow',
   'plant',

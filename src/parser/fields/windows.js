@@ -7,9 +7,10 @@ import {
 } from '../../utils/dates';
 import { expandMonthRange } from '../../utils/months';
 import { MONTH_FIELD_BY_WINDOW, SOWING_METHODS } from '../../utils/packets';
+import { listEvents } from '../events';
+import { getMethod } from '../events/clauses';
+import { keepMostExact, resolveMonths } from '../events/months';
 import { containsTag } from '../text/terms';
-import { keepMostExact, resolveMonths } from './eventMonths';
-import { getMethod, listEvents } from './events';
 
 const MAX_FROST_WINDOW_COUNT = 8;
 const MAX_WEEK_OFFSET = 52;

@@ -1,4 +1,5 @@
 export const de = {
+  capitalizesNouns: true,
   months: [
     'jan[uar], jänner',
     'feb[r|ruar|er]',

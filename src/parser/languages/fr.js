@@ -1,4 +1,5 @@
 export const fr = {
+  hasTrailingAdjectives: true,
   months: [
     'jan[v|vier]',
     'fév[r|rier]',

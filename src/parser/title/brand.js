@@ -1,49 +1,66 @@
-import { pickBest } from '../sentences';
+import { getWeight, pickBest } from '../ranking';
 import { isCapitalized } from '../text/tokenize';
-import { countWords } from './candidates';
+import { countWords } from './phrases';
 import { formatProperName } from './spelling';
 
-const MAX_BRAND_WORD_COUNT = 5;
+const MAX_WORD_COUNT = 5;
+const MAX_PARTICLE_LENGTH = 3;
+const BRAND_MARK = /&|'s$/i;
+
+// Factors on the font size of a possible brand.
+const WEIGHTS = {
+  isDeclared: 2,
+  isAtEdge: 1.2,
+  isSlogan: 0.6,
+  isUncapitalized: 0.4,
+};
+
+/** Tells whether a phrase is written like a firm: "Wren & Dibber", "Hellwig's". */
+export const hasBrandMark = ({ text }) => BRAND_MARK.test(text);
 
 const removeByline = ({ text, terms: [first, second] }) =>
   first.tags.byline && second && !isCapitalized(first.raw)
     ? text.slice(second.start)
     : text;
 
-const isProperName = text =>
-  countWords(text) <= MAX_BRAND_WORD_COUNT &&
+const hasTitleCase = text =>
   text
     .split(' ')
     .every(
       (word, index, words) =>
-        isCapitalized(word) ||
-        !/[a-z]/.test(word) ||
-        (word.length <= 3 && index < words.length - 1),
+        !/^[a-zà-ÿ]/.test(word) ||
+        (word.length <= MAX_PARTICLE_LENGTH && index < words.length - 1),
     );
 
-const toBrand = (candidate, index, candidates) => {
-  const { isCompany, isSlogan, isFiller, latinCrops, mentions, fontSize } =
-    candidate;
-  const text = removeByline(candidate);
-  const isAtEdge = index === 0 || index === candidates.length - 1;
-  const isPossible = isCompany
-    ? countWords(text) <= MAX_BRAND_WORD_COUNT
-    : !isFiller &&
-      !latinCrops &&
-      mentions.length === 0 &&
-      (!isSlogan || (index === 0 && isProperName(text)));
+const isPossibleBrand = (candidate, text, index) => {
   if (
-    !isPossible ||
-    (!isProperName(text) && text !== text.toLowerCase() && !isCompany)
+    candidate.isFiller ||
+    candidate.latinCrops ||
+    candidate.mentions.length > 0
+  ) {
+    return false;
+  }
+  // The top line may be a brand that sounds like a slogan.
+  return candidate.isSlogan
+    ? index === 0 && hasTitleCase(text)
+    : hasTitleCase(text) || text === text.toLowerCase();
+};
+
+const toBrand = (candidate, index, candidates) => {
+  const text = removeByline(candidate);
+  if (
+    countWords(text) > MAX_WORD_COUNT ||
+    !(candidate.isCompany || isPossibleBrand(candidate, text, index))
   ) {
     return null;
   }
-  const weight =
-    (isCompany || text !== candidate.text ? 2 : 1) *
-    (isProperName(text) ? 1 : 0.4) *
-    (isSlogan ? 0.6 : 1) *
-    (isAtEdge ? 1.2 : 1);
-  return { text, rank: (fontSize ?? 1) * weight };
+  const traits = {
+    isDeclared: candidate.isCompany || text !== candidate.text,
+    isAtEdge: index === 0 || index === candidates.length - 1,
+    isSlogan: candidate.isSlogan,
+    isUncapitalized: !hasTitleCase(text),
+  };
+  return { text, rank: (candidate.fontSize ?? 1) * getWeight(WEIGHTS, traits) };
 };
 
 /** Finds the brand among the `candidates` that are neither name nor variety, or null. */

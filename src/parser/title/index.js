@@ -1,146 +1,153 @@
-import { pickBest } from '../sentences';
 import { findBrand } from './brand';
-import { listCandidates } from './candidates';
-import { findCropTitle, findUnknownTitle, isPlainPhrase } from './name';
-import { formatName, formatProperName } from './spelling';
-import {
-  findVarietyParts,
-  isClearVariety,
-  removeTranslations,
-} from './variety';
+import { isPlainPhrase, listCandidates } from './candidates';
+import { findCropTitle } from './cropTitle';
+import { formatName, formatProperName, listCropNames } from './spelling';
+import { removeTranslations } from './translations';
+import { findLargest, findUnknownTitle } from './unknownTitle';
+import { findVarietyParts, isClearVariety } from './variety';
 
 const BACK_TITLE_LINE_COUNT = 3;
 
-const findLatinCrop = candidates => {
-  const crops = candidates.find(
-    candidate => candidate.latinCrops?.length,
-  )?.latinCrops;
-  return { crop: crops?.[0] ?? null, isUnique: crops?.length === 1 };
-};
+// A reading is `{name, variety, title, usedCandidates}`; an unknown text is empty.
+const NO_READING = { name: '', variety: '', title: null, usedCandidates: [] };
 
-const findFrontTitle = (candidates, lines, language) => {
-  const cropTitle = findCropTitle(candidates, language);
-  const unknownTitle = findUnknownTitle(
-    candidates,
-    lines,
-    Boolean(findLatinCrop(candidates).crop),
-  );
-  // A crop that is only mentioned in small print is not the packet's.
-  const isSmallPrint =
-    cropTitle &&
-    unknownTitle &&
-    (cropTitle.isInProse ||
-      ((cropTitle.candidate.isSlogan || cropTitle.isCategory) &&
-        cropTitle.candidate.fontSize < unknownTitle.candidate.fontSize / 2));
-  return { cropTitle: isSmallPrint ? null : cropTitle, unknownTitle };
-};
+const joinWords = texts => texts.filter(Boolean).join(' ');
 
-/** Divides the title line and the variety's own line into `{name, variety, parts}`. */
-const readNameAndVariety = (title, candidates) => {
+/** Divides the phrase of the title and the lines around it into name and variety. */
+const readTitle = (title, candidates) => {
   const { name, leadingText, trailingText, candidate } = title;
+  const reading = { title, usedCandidates: [candidate] };
   if (candidate.quotedText) {
-    return { name, variety: candidate.quotedText, parts: [] };
+    return { ...reading, name, variety: candidate.quotedText };
   }
   const parts = findVarietyParts(candidates, title);
-  const ownLine = parts.map(part => part.quotedText ?? part.text).join(' ');
-  const hasRemainder = leadingText !== '' || trailingText !== '';
-  const isRemainderVariety =
-    /\d/.test(trailingText) ||
-    !(
-      isClearVariety(parts, title) ||
-      (parts.length > 0 && title.isTrailingModifier)
-    );
-  if (!hasRemainder || !isRemainderVariety) {
+  const hasVarietyLine =
+    isClearVariety(parts, title) ||
+    (parts.length > 0 && title.isTrailingModifier);
+  if (trailingText && (!hasVarietyLine || /\d/.test(trailingText))) {
     return {
-      name: [leadingText, name, trailingText].filter(Boolean).join(' '),
-      variety: ownLine,
-      parts,
+      ...reading,
+      name: joinWords([leadingText, name]),
+      variety: trailingText,
     };
   }
-  return trailingText
-    ? {
-        name: `${leadingText} ${name}`.trim(),
-        variety: trailingText,
-        parts: [],
-      }
-    : { name, variety: leadingText, parts: [] };
+  if (leadingText && !hasVarietyLine) {
+    return { ...reading, name, variety: leadingText };
+  }
+  return {
+    title,
+    name: joinWords([leadingText, name, trailingText]),
+    variety: joinWords(parts.map(part => part.quotedText ?? part.text)),
+    usedCandidates: [candidate, ...parts],
+  };
 };
 
-const findBackTitle = (backLines, languages) => {
+// A crop that is only mentioned in small print is not the packet's.
+const isSmallPrint = (cropTitle, unknownTitle) =>
+  cropTitle.isInProse ||
+  ((cropTitle.isSlogan || cropTitle.isCategory) &&
+    cropTitle.candidate.fontSize < unknownTitle.candidate.fontSize / 2);
+
+const readBackTitle = (backLines, languages) => {
   const candidates = listCandidates(
     backLines.slice(0, BACK_TITLE_LINE_COUNT),
     languages,
+  ).filter(
+    ({ mentions, isSlogan, precedesInstruction }) =>
+      !isSlogan && (precedesInstruction || mentions[0]?.startIndex === 0),
   );
-  const title = findCropTitle(
-    candidates.filter(
-      ({ mentions, isSlogan, isCut }) =>
-        !isSlogan && (isCut || mentions[0]?.startIndex === 0),
-    ),
-    languages[0],
-  );
-  return title && { title, candidates: [title.candidate] };
+  const title = findCropTitle(candidates, languages[0]);
+  return title && readTitle(title, [title.candidate]);
 };
 
-// Without its name line, a front still gives the variety: its largest plain line.
-const findLoneVariety = candidates => {
-  const phrases = candidates.filter(
-    candidate => isPlainPhrase(candidate) && candidate.fontSize,
+// Without its name, a front still gives the variety: its largest plain line.
+const addLoneVariety = (reading, candidates) => {
+  const largest = findLargest(
+    candidates.filter(
+      candidate => isPlainPhrase(candidate) && candidate.fontSize,
+    ),
   );
-  const largest = pickBest(
-    phrases.map(candidate => ({ candidate, rank: candidate.fontSize })),
-  )?.candidate;
-  return largest && largest !== candidates[0] && !largest.isSlogan
-    ? [largest]
-    : [];
+  const isVariety = largest && largest !== candidates[0] && !largest.isSlogan;
+  const candidate =
+    candidates.find(({ quotedText }) => quotedText) ??
+    (isVariety ? largest : null);
+  return reading.variety || !candidate
+    ? reading
+    : {
+        ...reading,
+        variety: candidate.quotedText ?? candidate.text,
+        usedCandidates: [candidate],
+      };
 };
+
+/** Reads the title from the front, else the back, the layout or the Latin name. */
+const readBestTitle = (
+  candidates,
+  latinCrops,
+  { frontLines, backLines },
+  languages,
+) => {
+  const cropTitle = findCropTitle(candidates, languages[0]);
+  const unknownTitle = findUnknownTitle(
+    candidates,
+    frontLines,
+    latinCrops.length > 0,
+  );
+  if (cropTitle && !(unknownTitle && isSmallPrint(cropTitle, unknownTitle))) {
+    return readTitle(cropTitle, candidates);
+  }
+  const backReading = readBackTitle(backLines, languages);
+  if (backReading) {
+    return addLoneVariety(backReading, candidates);
+  }
+  if (unknownTitle) {
+    return readTitle(unknownTitle, candidates);
+  }
+  // Several crops can share a species, as cabbage and kale do.
+  const name =
+    latinCrops.length === 1
+      ? listCropNames(latinCrops[0], languages[0])[0]
+      : '';
+  return latinCrops.length > 0
+    ? addLoneVariety({ ...NO_READING, name }, candidates)
+    : NO_READING;
+};
+
+const findPrintedType = candidates =>
+  candidates
+    .filter(
+      ({ terms, isFiller }) => isFiller || terms.every(term => term.tags.type),
+    )
+    .flatMap(candidate => candidate.terms)
+    .find(term => term.tags.type)?.tags.type ?? null;
 
 /**
  * Extracts `name`, `variety` and `brand`, with the catalogue's `crop` and the type
  * that the front prints (`printedType`). Each is null when unknown.
  */
 export const extractTitle = (frontLines, backLines, languages) => {
-  const [language] = languages;
   const candidates = listCandidates(frontLines, languages);
-  const latin = findLatinCrop(candidates);
-  const { cropTitle, unknownTitle } = findFrontTitle(
+  const latinCrops =
+    candidates.find(candidate => candidate.latinCrops?.length)?.latinCrops ??
+    [];
+  const { name, variety, title, usedCandidates } = readBestTitle(
     candidates,
-    frontLines,
-    language,
+    latinCrops,
+    { frontLines, backLines },
+    languages,
   );
-  const back = cropTitle ? null : findBackTitle(backLines, languages);
-  const title = cropTitle ?? back?.title ?? unknownTitle;
-  let reading = { name: null, variety: '', parts: [] };
-  if (title) {
-    reading = readNameAndVariety(title, back?.candidates ?? candidates);
-  } else if (latin.isUnique) {
-    reading.name = latin.crop.names[language][0];
-  }
-  if ((back || !title) && (reading.name || latin.crop) && !reading.variety) {
-    reading.parts = findLoneVariety(candidates);
-    reading.variety = reading.parts[0]?.text ?? '';
-  }
-  const crop = title?.crop ?? latin.crop;
-  const variety = formatProperName(reading.variety, languages) || null;
+  const crop = title?.crop ?? latinCrops[0] ?? null;
   const otherCandidates = (
     title ? removeTranslations(candidates, title) : candidates
   ).filter(
     candidate =>
-      candidate !== title?.candidate &&
-      !reading.parts.includes(candidate) &&
-      candidate.text !== variety,
+      !usedCandidates.includes(candidate) && candidate.text !== variety,
   );
   return {
-    name: reading.name && formatName(reading.name, crop, language),
-    variety,
+    name: name ? formatName(name, crop, languages[0]) : null,
+    variety: formatProperName(variety, languages) || null,
     brand: findBrand(otherCandidates, languages),
     crop,
-    printedType:
-      otherCandidates
-        .filter(
-          candidate =>
-            candidate.terms.every(term => term.tags.type) || candidate.isFiller,
-        )
-        .flatMap(candidate => candidate.terms)
-        .find(term => term.tags.type)?.tags.type ?? null,
+    printedType: findPrintedType(otherCandidates),
   };
 };

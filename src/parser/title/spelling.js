@@ -1,9 +1,10 @@
 import { distance } from 'fastest-levenshtein';
 import { foldText } from '../../utils/text';
+import { LANGUAGES } from '../languages';
 import { readTerms } from '../text/terms';
 import { isUpperCase, LETTER } from '../text/tokenize';
 
-import { countWords } from './candidates';
+import { countWords } from './phrases';
 
 const WORD = new RegExp(`(^|[^${LETTER}'])([${LETTER}])`, 'g');
 const MISREAD_HYBRID_MARK = /\bF[Iil]$/;
@@ -18,12 +19,14 @@ const capitalizeWords = text =>
       (match, boundary, letter) => boundary + letter.toUpperCase(),
     );
 
+/** Lists every name of `crop`, those in `language` first. */
+export const listCropNames = (crop, language) =>
+  [crop.names[language] ?? [], ...Object.values(crop.names)].flat();
+
 /** Spells a crop's name as the catalogue does, or else in sentence case. */
 export const formatName = (name, crop, language) => {
   const key = foldText(name);
-  const spellings = crop
-    ? [...crop.names[language], ...Object.values(crop.names).flat()]
-    : [];
+  const spellings = crop ? listCropNames(crop, language) : [];
   const spelling =
     spellings.find(other => foldText(other) === key) ??
     // One wrong letter is corrected; a plural is kept.
@@ -36,7 +39,7 @@ export const formatName = (name, crop, language) => {
   if (spelling) {
     return spelling;
   }
-  if (language === 'de') {
+  if (LANGUAGES[language].capitalizesNouns) {
     return isUpperCase(name) ? capitalizeWords(name) : capitalize(name);
   }
   return capitalize(name.toLowerCase());

@@ -1,163 +1,115 @@
-import { pickBest } from '../sentences';
-import { countWords, isSameSize } from './candidates';
-import { isPlainPhrase } from './name';
+import { hasBrandMark } from './brand';
+import { isPlainPhrase } from './candidates';
+import { countWords } from './phrases';
+import { removeTranslations } from './translations';
+import { findLargest } from './unknownTitle';
 
 // Font sizes as a share of the name's.
 const CLEAR_SIZE_RATIO = 0.47;
 const MIN_SIZE_RATIO = 0.3;
 const MIN_SIZE_RATIO_ABOVE_NAME = 0.75;
-const MAX_VARIETY_WORD_COUNT = 7;
+
+const SAME_SIZE_TOLERANCE = 0.13;
+const MAX_SKIPPED_COUNT = 2;
+const MAX_WORD_COUNT = 7;
+const MAX_SLOGAN_LIKE_WORD_COUNT = 5;
 const HYBRID_MARK = /\bF[1I]\b/;
 
-const isWholeCropName = ({ text, mentions }) =>
-  mentions.length > 0 &&
-  mentions[0].endIndex - mentions[0].startIndex === text.length;
-
-const isTranslation = (candidate, title) =>
-  candidate.mentions.some(({ crop }) => crop === title.crop) &&
-  (isWholeCropName(candidate) ||
-    (candidate.mentions[0].startIndex === 0 && !candidate.quotedText));
-
-// A line as small as the translation before it is the name in a further language.
-export const removeTranslations = (candidates, title) => {
-  let translation = null;
-  const isAsSmall = (candidate, next) =>
-    candidate.fontSize
-      ? candidate.fontSize < translation.fontSize * 1.06
-      : next && isPlainPhrase(next) && !next.isSlogan;
-  return candidates.filter((candidate, index) => {
-    const isFurtherLanguage =
-      translation &&
-      (isWholeCropName(candidate) ||
-        candidate.lineIndex === translation.lineIndex ||
-        (countWords(candidate.text) === 1 &&
-          isAsSmall(candidate, candidates[index + 1])));
-    translation =
-      (candidate !== title.candidate && isTranslation(candidate, title)) ||
-      isFurtherLanguage
-        ? candidate
-        : null;
-    return !translation;
-  });
-};
-
-const getSizeRatio = (candidate, title) =>
-  candidate.fontSize / title.candidate.fontSize;
+const getSizeRatio = (candidate, other) => candidate.fontSize / other.fontSize;
 
 const isPossibleVariety = candidate =>
   !candidate.latinCrops &&
   !candidate.isFiller &&
-  countWords(candidate.text) <= MAX_VARIETY_WORD_COUNT;
+  countWords(candidate.text) <= MAX_WORD_COUNT;
 
-const findBelow = (candidates, title, hasBrandAbove) => {
-  const index = candidates.findIndex(isPossibleVariety);
-  const candidate = candidates[index];
-  if (!candidate || index > 2) {
+const isProperName = candidate =>
+  isPlainPhrase(candidate) && !candidate.isSlogan;
+
+const isHybrid = candidate =>
+  isPossibleVariety(candidate) &&
+  HYBRID_MARK.test(candidate.text) &&
+  (!candidate.isSlogan || candidate.text.endsWith(' F1'));
+
+const findBelow = (below, above, title) => {
+  const index = below.findIndex(isPossibleVariety);
+  const candidate = below[index];
+  if (!candidate || index > MAX_SKIPPED_COUNT) {
     return null;
   }
-  if (
-    !candidate.fontSize ||
-    candidate.lineIndex === title.candidate.lineIndex
-  ) {
-    return isPlainPhrase(candidate) &&
-      !candidate.isSlogan &&
-      (index === 0 || hasBrandAbove)
-      ? candidate
-      : null;
+  const isMeasured =
+    candidate.fontSize && candidate.lineIndex !== title.candidate.lineIndex;
+  const sizeRatio = isMeasured
+    ? getSizeRatio(candidate, title.candidate)
+    : MIN_SIZE_RATIO;
+  if (sizeRatio >= CLEAR_SIZE_RATIO) {
+    const isLongSlogan =
+      candidate.isSlogan &&
+      countWords(candidate.text) > MAX_SLOGAN_LIKE_WORD_COUNT;
+    return candidate.isCompany || isLongSlogan ? null : candidate;
   }
-  const ratio = getSizeRatio(candidate, title);
-  if (ratio >= CLEAR_SIZE_RATIO) {
-    return !candidate.isCompany &&
-      !(candidate.isSlogan && countWords(candidate.text) > 5)
-      ? candidate
-      : null;
-  }
+  // A small name that does not follow the title at once may be the brand.
+  const followsTitle = below
+    .slice(0, index)
+    .every(other => other.lineIndex === title.candidate.lineIndex);
   const hasBrandElsewhere =
-    hasBrandAbove || candidates.slice(index + 1).some(other => other.isCompany);
-  return ratio >= MIN_SIZE_RATIO &&
-    isPlainPhrase(candidate) &&
-    !candidate.isSlogan &&
-    (index === 0 || hasBrandElsewhere) &&
-    !/&|'s$/i.test(candidate.text)
-    ? candidate
-    : null;
+    above.some(isProperName) ||
+    [...above, ...below].some(other => other.isCompany);
+  const isVariety =
+    sizeRatio >= MIN_SIZE_RATIO &&
+    isProperName(candidate) &&
+    !hasBrandMark(candidate) &&
+    (followsTitle || hasBrandElsewhere);
+  return isVariety ? candidate : null;
 };
 
-// The top line is the brand unless another line is.
-const findAbove = (candidates, title, hasBrandBelow) => {
-  const candidate = candidates.at(-1);
+// The line above the name is the brand, unless it is large and another line is.
+const findAbove = (below, above, title) => {
+  const candidate = above.at(-1);
+  const hasBrandElsewhere =
+    above.slice(0, -1).some(other => !other.isSlogan && !other.isFiller) ||
+    below.some(other => other.isCompany);
   const isVariety =
+    hasBrandElsewhere &&
     candidate &&
-    isPlainPhrase(candidate) &&
-    !candidate.isSlogan &&
-    !/&|'s$/i.test(candidate.text) &&
-    getSizeRatio(candidate, title) >= MIN_SIZE_RATIO_ABOVE_NAME &&
-    (hasBrandBelow ||
-      candidates
-        .slice(0, -1)
-        .some(other => !other.isSlogan && !other.isFiller));
+    isProperName(candidate) &&
+    !hasBrandMark(candidate) &&
+    getSizeRatio(candidate, title.candidate) >= MIN_SIZE_RATIO_ABOVE_NAME;
   return isVariety ? candidate : null;
 };
 
 // A long variety wraps onto a second line of the same size.
-const joinWrappedLine = (variety, candidates) => {
-  const next = candidates[candidates.indexOf(variety) + 1];
-  const isWrapped =
-    next &&
-    (next.text === 'F1' ||
-      (variety.fontSize &&
-        next.lineIndex === variety.lineIndex + 1 &&
-        isPlainPhrase(next) &&
-        !next.isSlogan &&
-        isSameSize(variety, next)));
-  return isWrapped ? [variety, next] : [variety];
-};
+const isWrappedPart = (variety, next) =>
+  next.text === 'F1' ||
+  (next.lineIndex === variety.lineIndex + 1 &&
+    isProperName(next) &&
+    Math.abs(getSizeRatio(next, variety) - 1) <= SAME_SIZE_TOLERANCE);
 
 /** Lists the candidates, other than the title's own, that spell the variety. */
 export const findVarietyParts = (candidates, title) => {
   const titleIndex = candidates.indexOf(title.candidate);
   const above = candidates.slice(0, titleIndex);
   const below = removeTranslations(candidates.slice(titleIndex + 1), title);
-  const marked = [...below, ...above].find(
-    candidate =>
-      candidate.quotedText ||
-      (HYBRID_MARK.test(candidate.text) &&
-        isPossibleVariety(candidate) &&
-        (!candidate.isSlogan || candidate.text.endsWith(' F1')) &&
-        candidate.text !== 'F1'),
-  );
-  const isBrandLike = candidate =>
-    !candidate.isSlogan && !candidate.isFiller && !candidate.latinCrops;
-  const variety =
-    (marked?.quotedText ? marked : null) ??
-    pickBest(
-      [
-        marked,
-        findBelow(below, title, above.some(isBrandLike)),
-        findAbove(
-          above,
-          title,
-          below.some(candidate => candidate.isCompany),
-        ),
-      ].map(
-        candidate =>
-          candidate && {
-            candidate,
-            rank: candidate === marked ? Infinity : (candidate.fontSize ?? 0),
-          },
-      ),
-    )?.candidate;
-  if (!variety) {
-    return [];
+  const others = [...below, ...above];
+  const quoted = others.find(candidate => candidate.quotedText);
+  if (quoted) {
+    return [quoted];
   }
-  return below.includes(variety) && !variety.quotedText
-    ? joinWrappedLine(variety, below)
-    : [variety];
+  const variety =
+    others.find(candidate => isHybrid(candidate) && candidate.text !== 'F1') ??
+    findLargest(
+      [findBelow(below, above, title), findAbove(below, above, title)].filter(
+        Boolean,
+      ),
+    );
+  const next = below.includes(variety) && below[below.indexOf(variety) + 1];
+  return [variety, next && isWrappedPart(variety, next) && next].filter(
+    Boolean,
+  );
 };
 
 /** Tells whether `parts` stand out as the variety, so that the title line is all name. */
-export const isClearVariety = (parts, title) =>
-  parts.length > 0 &&
-  (Boolean(parts[0].quotedText) ||
-    HYBRID_MARK.test(parts[0].text) ||
-    getSizeRatio(parts[0], title) >= CLEAR_SIZE_RATIO);
+export const isClearVariety = ([first], title) =>
+  first !== undefined &&
+  (Boolean(first.quotedText) ||
+    HYBRID_MARK.test(first.text) ||
+    getSizeRatio(first, title.candidate) >= CLEAR_SIZE_RATIO);

@@ -1,0 +1,109 @@
+// Numbers that are a value only because of the label before them. A label is the
+// list of terms since the previous value.
+import { containsTag, hasTag, isUnknownWord, skipTerms } from '../text/terms';
+import { readCalendarDate } from './dates';
+import { readMeasurement } from './measurements';
+import { readPeriod } from './periods';
+
+export const DATE_TAGS = ['bestBefore', 'packedFor', 'packed', 'reference'];
+
+const PERIOD_TAGS = [
+  'sow',
+  'plant',
+  'transplant',
+  'harvest',
+  'indoor',
+  'outdoor',
+];
+const MEASUREMENT_TAGS = [
+  'depth',
+  'spacing',
+  'germinate',
+  'temperature',
+  'size',
+];
+const LABEL_UNITS = ['mm', 'cm', 'in', 'day', 'week', 'C', 'F', 'degree'];
+// "Sow before May 15" names a day, and "Sow by May 28" a year.
+const DAY_RATHER_THAN_YEAR = /^([01]\d|20)$/;
+
+const isComplete = label =>
+  label.length > 0 &&
+  (':)'.includes(label.at(-1).text) ||
+    hasTag(label.at(-1), [...PERIOD_TAGS, 'germinate']));
+
+// "Days to germinate: 7-10", "Depth (cm): 1" and "Seed count: 50"
+const getLabelUnit = label => {
+  const isSeedCount =
+    label.at(-1).text === ':' && containsTag(label, ['contents']);
+  const isUnit = ({ text, tags }, index) =>
+    (LABEL_UNITS.includes(tags.unit) ||
+      (isSeedCount && tags.unit === 'seed')) &&
+    (text !== 'in' || label[index + 1]?.text === ')') &&
+    text !== '"';
+  return label.findLast(isUnit)?.tags.unit;
+};
+
+const canFollowMonthNumber = term => {
+  if (term?.kind === 'word') {
+    return (
+      hasTag(term, [...PERIOD_TAGS, 'and', 'or', 'size', 'depth']) &&
+      !term.tags.postfix
+    );
+  }
+  return (
+    !term ||
+    (term.kind === 'mark' && !term.tags.unit && !'-%/'.includes(term.text))
+  );
+};
+
+// Month numbers need a sowing or harvest label directly before them.
+const readNumericPeriod = (terms, index, label) => {
+  if (
+    !containsTag(label, PERIOD_TAGS) ||
+    containsTag(label, MEASUREMENT_TAGS)
+  ) {
+    return null;
+  }
+  const previous = label.at(-1);
+  const isRoman = terms[index].kind === 'word';
+  const followsLabel =
+    isComplete(label) ||
+    previous.tags.unit === 'month' ||
+    (isRoman && previous.text !== '-' && !isUnknownWord(previous));
+  const period = followsLabel && readPeriod(terms, index, { isNumeric: true });
+  if (!period || (isRoman && period.isRange)) {
+    return period || null;
+  }
+  const isDistinct =
+    period.isRange ||
+    (isRoman && terms[index].raw.length > 1) ||
+    previous.kind === 'mark';
+  return isDistinct && canFollowMonthNumber(terms[period.endIndex])
+    ? period
+    : null;
+};
+
+/** Reads month numbers, or an amount whose unit is in `label`; else null. */
+export const readLabelledNumber = (terms, index, label) => {
+  const unit = isComplete(label) && getLabelUnit(label);
+  if (!unit) {
+    return readNumericPeriod(terms, index, label);
+  }
+  const value = readMeasurement(terms, index, unit);
+  return value && terms[value.endIndex]?.text !== '%' ? value : null;
+};
+
+/** Reads the date after a `label` such as "Sow by", or null. */
+export const readLabelledDate = (terms, startIndex, label) => {
+  if (!containsTag(label, DATE_TAGS)) {
+    return null;
+  }
+  const index = skipTerms(terms, startIndex, term =>
+    hasTag(term, ['periodPart', 'article']),
+  );
+  const date = readCalendarDate(terms, index);
+  const isMonthAndDay =
+    date?.endIndex === index + 2 &&
+    DAY_RATHER_THAN_YEAR.test(terms[index + 1].text);
+  return isMonthAndDay ? null : date;
+};
