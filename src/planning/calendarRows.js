@@ -1,8 +1,8 @@
 // The rows of the Calendar's lists. Each has a unique `key` and a `type`.
-import { getYear } from '../utils/dates';
+import { getMonth, getYear } from '../utils/dates';
 import { isInStock } from '../utils/packets';
+import { isSowableInMonth } from './monthSowings';
 import { groupPlansBy, isPlanned } from './planDates';
-import { getMethodsInSeason } from './sowingWindows';
 
 const isSowing = plan => plan.status !== 'skipped';
 
@@ -50,7 +50,8 @@ export const buildMonthRows = ({ plansByDate, packets, yearMonth, today }) => {
   const monthPastPlans = getPlansInPeriod(pastPlans, yearMonth);
   const isMonthEmpty = dateSections.length + monthPastPlans.length === 0;
   const stock = packets.filter(isInStock);
-  const isInSeason = packet => getMethodsInSeason(packet, yearMonth).length > 0;
+  const month = getMonth(yearMonth);
+  const isInSeason = packet => isSowableInMonth(packet, month);
 
   return [
     buildPlanSection('overdue', 'planHeading', pastPlans.filter(isPlanned)),

@@ -4,11 +4,10 @@ import {
   addDays,
   buildDate,
   getLastDateOfMonth,
-  getMonth,
   getYear,
 } from '../utils/dates';
 import { getMonthRanges } from '../utils/months';
-import { getSowingMonths, SOWING_METHODS } from '../utils/packets';
+import { getSowingMonths } from '../utils/packets';
 import { compareStrings } from '../utils/text';
 import { getFrostWindowDates } from './frostWindows';
 import { getLaterDate } from './planDates';
@@ -72,12 +71,4 @@ export const findSowingWindow = (packet, method, settings, date) =>
 export const findOpenSowingWindow = (packet, method, settings, date) => {
   const sowingWindow = findSowingWindow(packet, method, settings, date);
   return sowingWindow && sowingWindow.startDate <= date ? sowingWindow : null;
-};
-
-/** Lists the methods whose sowing months contain the month of `date`. */
-export const getMethodsInSeason = (packet, date) => {
-  const month = getMonth(date);
-  return SOWING_METHODS.filter(method =>
-    getSowingMonths(packet, method).includes(month),
-  );
 };

@@ -1,10 +1,15 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { isSowableInMonth } from '../planning/monthSowings';
 import { groupPlansByDate } from '../planning/planDates';
-import { getMethodsInSeason } from '../planning/sowingWindows';
-import { getPacketTitle, isInStock } from '../utils/packets';
-import { compareStrings, foldText } from '../utils/text';
-import { selectAllPackets, selectAllPlans } from './selectors';
+import { getMonth } from '../utils/dates';
+import { createSearchIndex, searchPackets } from '../utils/packetSearch';
+import { isInStock } from '../utils/packets';
+import { selectPacketsByName } from './librarySelectors';
+import { selectAllPlans } from './selectors';
+
+// The default memoizer would keep the result of every query ever typed.
+const LAST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 /** A Map from each date to its plans, in date order. */
 export const selectPlansByDate = createSelector(
@@ -12,37 +17,22 @@ export const selectPlansByDate = createSelector(
   plans => new Map(groupPlansByDate(plans)),
 );
 
-const selectEntries = createSelector(selectAllPackets, packets =>
-  packets
-    .map(packet => ({ packet, key: foldText(getPacketTitle(packet)) }))
-    .sort((first, second) => compareStrings(first.key, second.key)),
-);
-
-export const selectPacketsByName = createSelector(selectEntries, entries =>
-  entries.map(({ packet }) => packet),
+const selectPickerIndex = createSelector(
+  [selectPacketsByName, (_state, date) => getMonth(date)],
+  (packets, month) => {
+    const isSowable = packet => isSowableInMonth(packet, month);
+    return createSearchIndex([
+      ...packets.filter(isSowable),
+      ...packets.filter(packet => isInStock(packet) && !isSowable(packet)),
+      ...packets.filter(packet => !isInStock(packet)),
+    ]);
+  },
+  LAST_RESULT_ONLY,
 );
 
 /** The packets that match `query`: in season on `date`, in stock, used up. */
 export const selectPickerPackets = createSelector(
-  [selectEntries, (_state, date) => date, (_state, _date, query) => query],
-  (entries, date, query) => {
-    const words = foldText(query).split(/\s+/);
-    const inSeason = [];
-    const outOfSeason = [];
-    const usedUp = [];
-    for (const { packet, key } of entries) {
-      if (!words.every(word => key.includes(word))) {
-        continue;
-      }
-      if (!isInStock(packet)) {
-        usedUp.push(packet);
-      } else if (getMethodsInSeason(packet, date).length > 0) {
-        inSeason.push(packet);
-      } else {
-        outOfSeason.push(packet);
-      }
-    }
-    return inSeason.concat(outOfSeason, usedUp);
-  },
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
+  [selectPickerIndex, (_state, _date, query) => query],
+  searchPackets,
+  LAST_RESULT_ONLY,
 );

@@ -2,7 +2,9 @@
 // time-zone change. These conversions name the zone and do not use that cache.
 import { buildDate } from './dates';
 
+// Each Intl call crosses into native code on Hermes.
 const formatsByTimeZone = new Map();
+const offsetsByInstant = new Map();
 
 const getFormat = timeZone => {
   if (!formatsByTimeZone.has(timeZone)) {
@@ -32,8 +34,16 @@ const getZonedParts = (timestamp, timeZone) => {
 };
 
 const getUtcOffset = (timestamp, timeZone) => {
-  const { year, month, day, hour, minute } = getZonedParts(timestamp, timeZone);
-  return Date.UTC(year, month - 1, day, hour, minute) - timestamp;
+  const key = `${timeZone} ${timestamp}`;
+  if (!offsetsByInstant.has(key)) {
+    const { year, month, day, hour, minute } = getZonedParts(
+      timestamp,
+      timeZone,
+    );
+    const wallClock = Date.UTC(year, month - 1, day, hour, minute);
+    offsetsByInstant.set(key, wallClock - timestamp);
+  }
+  return offsetsByInstant.get(key);
 };
 
 /** Returns the calendar date of `timestamp` in the IANA `timeZone`. */

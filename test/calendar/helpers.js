@@ -10,10 +10,6 @@ import { pickDateOrTime, press, pressButton } from '../helpers/userActions';
 
 const SHEET_ANIMATION_MS = 500;
 
-// With real timers, a slow machine could outlast a toast and its Undo.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const finishAnimations = () =>
   act(() => jest.advanceTimersByTimeAsync(SHEET_ANIMATION_MS));
 

@@ -127,11 +127,18 @@ test('the sheet closes when another device deletes its plan', async () => {
 test('a swipe down closes the sheet', async () => {
   const { page, sheet } = await openCalendar();
   await press(page, 'Wednesday 17 March');
-  await sheet.getByRole('heading').hover();
+  const title = sheet.getByRole('heading');
+  await title.hover();
+  const { x, y } = await title.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
-  await page.mouse.down();
-  await page.mouse.move(150, 700, { steps: 10 });
-  await page.mouse.up();
+  await sendTouch('touchStart', [{ x, y }]);
+  for (const distance of [30, 80, 160, 240]) {
+    await sendTouch('touchMove', [{ x, y: y + distance }]);
+  }
+  await sendTouch('touchEnd', []);
 
   await sheet.waitFor({ state: 'hidden' });
 });

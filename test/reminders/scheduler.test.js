@@ -124,6 +124,7 @@ describe('pressing a reminder', () => {
   });
 
   const startFromPress = async reminder => {
+    jest.useFakeTimers();
     const services = createServices();
     await seedAccount(services, { packets: [CARROT], plans: [CARROT_PLAN] });
     services.reminders.press(reminder);

@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../context/FormattersProvider';
-import { getMethodsInSeason } from '../../planning/sowingWindows';
+import { isSowableInMonth } from '../../planning/monthSowings';
 import { SPACING, createStylesHook } from '../../theme';
+import { getMonth } from '../../utils/dates';
 import {
   SOWING_METHODS,
   getSowingMonths,
@@ -27,7 +28,7 @@ const PacketOption = ({ packet, date, onSelect }) => {
   const badges = [];
   if (!isInStock(packet)) {
     badges.push({ label: t('common.status.usedUp'), tone: 'neutral' });
-  } else if (getMethodsInSeason(packet, date).length > 0) {
+  } else if (isSowableInMonth(packet, getMonth(date))) {
     badges.push({ label: t('calendar.picker.inSeason'), tone: 'vegetable' });
   }
 

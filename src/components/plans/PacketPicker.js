@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +6,11 @@ import { selectPacketCount } from '../../store';
 import { selectPickerPackets } from '../../store/planningSelectors';
 import { SPACING } from '../../theme';
 import AppText from '../AppText';
+import RecyclingList from '../RecyclingList';
 import SearchField from '../SearchField';
 import PacketOption from './PacketOption';
 
 const LIST_HEIGHT = 520;
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 /** A searchable list of packets, with those in season on `date` first. */
 const PacketPicker = ({ date, onSelect }) => {
@@ -36,14 +35,13 @@ const PacketPicker = ({ date, onSelect }) => {
             : t('calendar.noStockMessage')}
         </AppText>
       ) : (
-        <FlashList
+        <RecyclingList
           data={packets}
           keyExtractor={packet => packet.id}
           renderItem={({ item }) => (
             <PacketOption packet={item} date={date} onSelect={onSelect} />
           )}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         />
       )}
     </View>

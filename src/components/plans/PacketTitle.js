@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import AppText from '../AppText';
 
 /** A packet's name followed by its variety in italics. */
-const PacketTitle = ({ packet, color = 'text', style }) => (
-  <AppText variant="rowTitle" color={color} numberOfLines={2} style={style}>
+const PacketTitle = ({ packet }) => (
+  <AppText variant="rowTitle" numberOfLines={3}>
     {packet.name}
     {Boolean(packet.variety) && (
       <AppText variant="variety" color="accentText" style={styles.variety}>

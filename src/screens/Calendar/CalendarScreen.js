@@ -64,16 +64,15 @@ const CalendarScreen = ({ route: { params } }) => {
   const sowings =
     count > 0 ? t('calendar.sowingCount', { count }) : t('calendar.noSowings');
   const month = formatMonth(getMonth(yearMonth));
+  const subtitle = isMonthView
+    ? t('calendar.sowingsInMonth', { sowings, month })
+    : t('calendar.sowingsInYear', { sowings, year });
 
   return (
     <Screen>
       <TabHeader
         title={t('common.tab.Calendar')}
-        subtitle={
-          isMonthView
-            ? t('calendar.sowingsInMonth', { sowings, month })
-            : t('calendar.sowingsInYear', { sowings, year })
-        }
+        subtitle={isLoading ? t('calendar.loading') : subtitle}
         actions={
           plans.length > 0 && (
             <IconButton

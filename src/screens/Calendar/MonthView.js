@@ -1,22 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import RecyclingList from '../../components/RecyclingList';
 import { useFormatters } from '../../context/FormattersProvider';
 import { useToday } from '../../context/TodayProvider';
 import { buildMonthRows } from '../../planning/calendarRows';
 import RemindersOffBanner from '../../reminders/RemindersOffBanner';
-import {
-  selectPacketsByName,
-  selectPlansByDate,
-} from '../../store/planningSelectors';
+import { selectPacketsByName } from '../../store/librarySelectors';
+import { selectPlansByDate } from '../../store/planningSelectors';
 import { SPACING } from '../../theme';
 import { getMonth } from '../../utils/dates';
 import { createYearAxis } from '../../utils/monthAxis';
 import MonthGrid from './MonthGrid';
 import MonthListRow from './MonthListRow';
-
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 const MonthView = ({ yearMonth, dateRange, onChange }) => {
   const today = useToday();
@@ -31,7 +27,7 @@ const MonthView = ({ yearMonth, dateRange, onChange }) => {
   const monthName = formatMonth(getMonth(yearMonth));
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
@@ -48,7 +44,6 @@ const MonthView = ({ yearMonth, dateRange, onChange }) => {
           />
         </>
       }
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={styles.content}
     />
   );

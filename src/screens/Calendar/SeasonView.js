@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import RecyclingList from '../../components/RecyclingList';
 import NoStockState from '../../components/plans/NoStockState';
 import { buildSeasonRows } from '../../planning/calendarRows';
 import { selectAllPlans } from '../../store';
-import { selectPacketsByName } from '../../store/planningSelectors';
+import { selectPacketsByName } from '../../store/librarySelectors';
 import { RADIUS, SPACING } from '../../theme';
 import { buildDate, getYear } from '../../utils/dates';
 import { createYearAxis } from '../../utils/monthAxis';
@@ -14,8 +14,10 @@ import PlanSeasonButton from './PlanSeasonButton';
 import WindowHeader from './WindowHeader';
 import WindowLegend from './WindowLegend';
 import WindowRow from './WindowRow';
+import { useWindowLayout } from './useWindowLayout';
 
 const SeasonView = ({ year, dateRange, onChange }) => {
+  const layout = useWindowLayout();
   const plans = useSelector(selectAllPlans);
   const packets = useSelector(selectPacketsByName);
   const rows = useMemo(
@@ -38,10 +40,10 @@ const SeasonView = ({ year, dateRange, onChange }) => {
             isFirst={year <= getYear(dateRange.firstDate)}
             isLast={year >= getYear(dateRange.lastDate)}
             onStep={step => onChange(year + step)}
-            style={styles.stepper}
+            style={layout.stepper}
           />
         </WindowHeader>
-        <FlashList
+        <RecyclingList
           data={rows}
           keyExtractor={row => row.packet.id}
           renderItem={({ item, index }) => (
@@ -66,7 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gap,
   },
   table: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
-  stepper: { marginLeft: -SPACING.gap },
 });
 
 export default SeasonView;

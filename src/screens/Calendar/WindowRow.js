@@ -40,7 +40,7 @@ const WindowRow = ({ packet, plans, axis, isLast }) => {
     >
       <View style={[styles.name, layout.name]}>
         <Illustration illustration={getPacketIllustration(packet)} size={26} />
-        <View style={styles.texts}>
+        <View style={layout.texts}>
           <AppText variant="label" numberOfLines={2} style={styles.title}>
             {packet.name}
           </AppText>
@@ -88,9 +88,8 @@ const useStyles = createStylesHook(colors =>
       borderBottomRightRadius: RADIUS.card,
     },
     name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-    texts: { flex: 1 },
-    title: { fontSize: 14 },
-    detail: { fontSize: 12, lineHeight: 16 },
+    title: { flexShrink: 1, fontSize: 14 },
+    detail: { flexShrink: 1, fontSize: 12, lineHeight: 16 },
   }),
 );
 

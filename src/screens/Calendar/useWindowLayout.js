@@ -15,11 +15,22 @@ export const useWindowLayout = () => {
 const sideBySide = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   name: { width: 120 },
+  texts: { flex: 1 },
+  // The arrow's touch target reaches into the padding of the card.
+  stepper: { marginLeft: -SPACING.gap },
   bar: { flex: 1 },
 });
 
 const stacked = StyleSheet.create({
   row: { gap: SPACING.small },
   name: { alignSelf: 'stretch' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+  stepper: { marginHorizontal: -SPACING.gap, marginBottom: -SPACING.small },
   bar: { alignSelf: 'stretch' },
 });

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import RecyclingList from '../../components/RecyclingList';
 import SectionHeader from '../../components/SectionHeader';
 import { SPACING } from '../../theme';
 import SuggestionRow from './SuggestionRow';
@@ -55,7 +55,7 @@ const SuggestionList = ({ entries, onChange, onAdjust }) => {
   );
 
   return (
-    <FlashList
+    <RecyclingList
       data={buildRows(entries)}
       keyExtractor={row => row.group ?? row.packet.id}
       getItemType={row => (row.group ? 'heading' : 'entry')}

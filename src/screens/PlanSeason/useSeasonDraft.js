@@ -4,7 +4,7 @@ import { useToday } from '../../context/TodayProvider';
 import { getLaterDate } from '../../planning/planDates';
 import { suggestSeason } from '../../planning/seasonSuggestions';
 import { selectAllPlans, selectSettings } from '../../store';
-import { selectPacketsByName } from '../../store/planningSelectors';
+import { selectPacketsByName } from '../../store/librarySelectors';
 import { isInStock } from '../../utils/packets';
 import { compareStrings } from '../../utils/text';
 

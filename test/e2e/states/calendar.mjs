@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 const SERIES_ID = '5f0c1c0e-6d0b-4c53-9f55-0d6f0f5b7a11';
 const LONG_NAME =
   'Climbing French bean from the allotment neighbour with the purple speckled pods';
@@ -135,6 +137,21 @@ export const states = [
   }),
   defineState('month-long-name', longNameAccount, [scrollBy(600)]),
   defineState('month-offline', account, [({ device }) => device.goOffline()]),
+  {
+    name: 'month-loading',
+    account: null,
+    setUp: async context => {
+      const { page, server } = context;
+      const email = `${randomUUID()}@example.com`;
+      await page.route('**/sync*', () => {});
+      await page.getByRole('textbox').fill(email);
+      await page.keyboard.press('Enter');
+      const codeInput = page.locator('[autocomplete="one-time-code"]');
+      await codeInput.waitFor();
+      await codeInput.fill(await server.readCode(email));
+      await openCalendar(context);
+    },
+  },
 
   defineState('season', account, [openSeason]),
   defineState('season-next-year', account, [

@@ -53,7 +53,7 @@ export default {
     markDone: 'Als gesät markieren',
     reopen: 'Wieder einplanen',
     edit: 'Verschieben oder ändern',
-    skip: 'Diese Aussaat auslassen',
+    skip: 'Diesmal auslassen',
     series_one: '{{count}} spätere Aussaat in dieser Folge',
     series_other: '{{count}} spätere Aussaaten in dieser Folge',
   },
@@ -87,7 +87,7 @@ export default {
   },
   picker: {
     search: 'Tütchen suchen',
-    inSeason: 'Jetzt Saison',
+    inSeason: 'Saatzeit',
     noResults: 'Kein Tütchen gefunden. Versuche ein anderes Wort.',
   },
   repeat: {
@@ -125,9 +125,9 @@ export default {
     markUsedUp: 'Tütchen ist leer',
   },
   season: {
-    title: 'Meine Saison planen',
+    title: 'Saison planen',
     introduction:
-      'Hake ab, was du anbauen willst. Tippe auf ein Datum, um es zu ändern.',
+      'Wähle, was du anbauen willst. Tippe auf ein Datum, um es zu ändern.',
     group: {
       suggested: 'Vorgeschlagen',
       planned: 'Schon geplant',
