@@ -10,14 +10,11 @@ const toSearchText = text =>
 // A packet keeps its object identity until it changes.
 const entryByPacket = new WeakMap();
 
-// Every word of a key ends in a space, and a line break separates its fields.
-const createEntry = packet => ({
-  packet,
-  key: [getPacketTitle(packet), packet.brand, packet.storageLocation]
-    .filter(Boolean)
-    .map(text => `${toSearchText(text)} `)
-    .join('\n'),
-});
+// Every word of a key ends in a space, and a bar separates its fields.
+const createEntry = packet => {
+  const texts = [getPacketTitle(packet), packet.brand, packet.storageLocation];
+  return { packet, key: `${toSearchText(texts.join(' | '))} ` };
+};
 
 /** Returns the index that `searchPackets` takes. Unchanged rows are cached. */
 export const createSearchIndex = packets =>

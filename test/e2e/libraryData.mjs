@@ -1,5 +1,7 @@
-// Accounts that the Library, Packet Detail and This Month states share.
-export const LONG_NAME =
+// Rows and steps that the Library, Packet Detail and This Month tests share.
+import { waitUntil } from './harness/index.mjs';
+
+const LONG_NAME =
   'Purple sprouting broccoli from the allotment society’s seed swap of last October';
 
 export const PEA = {
@@ -97,3 +99,46 @@ export const pressButton = ({ page, t }, labelKey) =>
 
 export const openPacket = ({ page }, name) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+
+export const searchFor = ({ page, t }, query) =>
+  page.getByRole('searchbox', { name: t('library.search') }).fill(query);
+
+/** Drags the row of `name` to the left and leaves the pointer down. */
+export const swipeRow = async ({ page }, name) => {
+  const row = page.getByRole('button', { name: new RegExp(`^${name}`) });
+  const { x, y, width } = await row.boundingBox();
+  await page.mouse.move(x + width - 20, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 170, y + 20, { steps: 8 });
+};
+
+/** On Packet Detail, adds a photo whose upload fails at every attempt. */
+export const failPhotoUpload = async context => {
+  const { page, t, device } = context;
+  await page.route('**/media/*', route => route.abort());
+  await pressButton(context, 'detail.edit');
+  await pressButton(context, 'form.photos.add.front');
+  await device.choosePhoto(
+    page.getByRole('button', { name: t('scan.choosePhoto') }),
+    'en-GB-06-front.jpg',
+  );
+  await page.getByRole('button', { name: t('scan.viewPhoto.front') }).waitFor();
+  await pressButton(context, 'form.save');
+  // Each return to the foreground skips the backoff before the next attempt.
+  await waitUntil(async () => {
+    await device.returnToForeground();
+    return page.getByText(t('detail.uploadFailed')).isVisible();
+  });
+};
+
+/** On Packet Detail, makes a change that the server refuses. */
+export const rejectChange = async context => {
+  const { page, t } = context;
+  await page.route('**/packets/*', route =>
+    route.continue({
+      postData: { ...route.request().postDataJSON(), name: '' },
+    }),
+  );
+  await pressButton(context, 'detail.markUsedUp');
+  await page.getByText(t('settings.rejected.packet')).waitFor();
+};

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -15,12 +15,15 @@ const UsedUpSwipe = ({ packet, onSwipe, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef(null);
+  const [swipedId, setSwipedId] = useState(null);
 
   // A recycled cell must not carry a swipe over to its next packet.
   useLayoutEffect(() => {
-    const swipeable = swipeableRef.current;
-    return () => swipeable.reset();
-  }, [packet.id]);
+    if (swipedId !== null && swipedId !== packet.id) {
+      swipeableRef.current.reset();
+      setSwipedId(null);
+    }
+  }, [packet.id, swipedId]);
 
   const handleOpen = () => {
     swipeableRef.current.close();
@@ -48,10 +51,12 @@ const UsedUpSwipe = ({ packet, onSwipe, children }) => {
       rightThreshold={SWIPE_THRESHOLD}
       overshootFriction={8}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setSwipedId(packet.id)}
       onSwipeableOpen={handleOpen}
+      onSwipeableClose={() => setSwipedId(null)}
       containerStyle={styles.container}
     >
-      {children}
+      <View style={swipedId !== null && styles.moving}>{children}</View>
     </Swipeable>
   );
 };
@@ -63,6 +68,8 @@ const useStyles = createStylesHook(colors =>
       marginHorizontal: SPACING.screen,
       marginBottom: SPACING.gap,
     },
+    // The end of a swipe must not count as a tap on the row.
+    moving: { pointerEvents: 'none' },
     action: {
       width: ACTION_WIDTH,
       marginLeft: SPACING.small,

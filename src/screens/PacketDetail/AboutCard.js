@@ -5,7 +5,6 @@ import RowGroup from '../../components/RowGroup';
 import { useFormatters } from '../../context/FormattersProvider';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { toCalendarDate } from '../../utils/dates';
-import { useGerminationResult } from './useGerminationResult';
 
 const TEXT_FIELDS = ['brand', 'quantityNote', 'storageLocation', 'packedYear'];
 
@@ -13,10 +12,8 @@ const TEXT_FIELDS = ['brand', 'quantityNote', 'storageLocation', 'packedYear'];
 const AboutCard = ({ packet }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const germinationResult = useGerminationResult(packet);
   const rows = [
     ...TEXT_FIELDS.map(name => [t(`common.field.${name}`), packet[name]]),
-    [t('detail.viability.test'), germinationResult],
     [t('detail.addedOn'), formatDate(toCalendarDate(packet.createdAt))],
   ].filter(([, value]) => value);
 

@@ -4,7 +4,6 @@ import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
 import { usePlanSheet } from '../../context/PlanSheetProvider';
 import { usePacketActions } from '../../hooks/usePacketActions';
-import { SPACING } from '../../theme';
 import { isInStock } from '../../utils/packets';
 
 const DetailActionBar = ({ packet, isEditingNotes, onRestock }) => {
@@ -48,11 +47,7 @@ const DetailActionBar = ({ packet, isEditingNotes, onRestock }) => {
 };
 
 const styles = StyleSheet.create({
-  editingBar: {
-    justifyContent: 'flex-end',
-    paddingTop: SPACING.small,
-    paddingBottom: SPACING.small,
-  },
+  editingBar: { justifyContent: 'flex-end' },
   secondary: { flexShrink: 1 },
   primary: { flexGrow: 1, flexShrink: 1 },
 });

@@ -22,12 +22,10 @@ const DetailSheets = ({ packet, planCount, openSheet, onOpenSheetChange }) => {
     const title = getPacketTitle(packet);
     const isConfirmed = await confirm({
       title: t('detail.delete.title', { title }),
-      message: [
-        planCount > 0 && t('detail.delete.plans', { count: planCount }),
-        t('detail.delete.message'),
-      ]
-        .filter(Boolean)
-        .join(' '),
+      message:
+        planCount > 0
+          ? t('detail.delete.messageWithPlans', { count: planCount })
+          : t('detail.delete.message'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import { useFormatters } from '../../context/FormattersProvider';
 import { SPACING } from '../../theme';
+import { useGerminationResult } from './useGerminationResult';
 
 // In points of unscaled text.
 const MIN_THREE_COLUMN_WIDTH = 350;
@@ -12,12 +13,13 @@ const MIN_THREE_COLUMN_WIDTH = 350;
 const formatOptional = (value, format) =>
   value === null ? null : format(value);
 
-/** The growing facts as tiles, in the grower's units. */
+/** The growing facts as tiles, in the grower's units; nothing when none is known. */
 const FactsCard = ({ packet }) => {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { formatBestBefore, formatLength, formatTemperatureRange } =
     useFormatters();
+  const germinationResult = useGerminationResult(packet);
   const isNarrow = width / fontScale < MIN_THREE_COLUMN_WIDTH;
 
   const getLengthFact = (icon, name) => ({
@@ -47,17 +49,31 @@ const FactsCard = ({ packet }) => {
       label: t('common.field.bestBefore'),
       value: formatOptional(packet.bestBefore, formatBestBefore),
     },
-  ];
+    germinationResult && {
+      icon: 'flask-outline',
+      label: t('detail.viability.test'),
+      value: germinationResult,
+      isFullWidth: true,
+    },
+  ].filter(Boolean);
+
+  if (facts.every(({ value }) => value === null)) {
+    return null;
+  }
 
   return (
     <Card style={styles.card}>
-      {facts.map(({ icon, label, value }) => (
+      {facts.map(({ icon, label, value, isFullWidth }) => (
         <View
           key={icon}
           accessible
           role="group"
           aria-label={`${label}, ${value ?? t('common.notSet')}`}
-          style={[styles.tile, isNarrow && styles.wideTile]}
+          style={[
+            styles.tile,
+            isNarrow && styles.wideTile,
+            isFullWidth && styles.fullWidthTile,
+          ]}
         >
           <Icon name={icon} size={20} color="accent" style={styles.icon} />
           <AppText variant="rowTitle" color={value ? 'text' : 'textMuted'}>
@@ -82,6 +98,7 @@ const styles = StyleSheet.create({
   },
   tile: { width: '33.33%', paddingRight: SPACING.small },
   wideTile: { width: '50%' },
+  fullWidthTile: { width: '100%' },
   icon: { alignSelf: 'flex-start', marginBottom: 2 },
 });
 

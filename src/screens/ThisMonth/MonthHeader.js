@@ -22,7 +22,6 @@ const MonthHeader = ({ yearMonth, packetCount, onChange }) => {
   const { formatMonth } = useFormatters();
   const today = useToday();
   const year = getYear(yearMonth);
-  const currentYearMonth = getYearMonth(today);
 
   return (
     <TabHeader
@@ -35,13 +34,6 @@ const MonthHeader = ({ yearMonth, packetCount, onChange }) => {
       ])}
       actions={
         <>
-          {yearMonth !== currentYearMonth && (
-            <IconButton
-              icon="today-outline"
-              label={t('thisMonth.returnToCurrent')}
-              onPress={() => onChange(currentYearMonth)}
-            />
-          )}
           <IconButton
             icon="chevron-back"
             label={t('calendar.previous.month')}

@@ -15,6 +15,7 @@ import {
 } from '../../utils/dates';
 import EmptyMonth from './EmptyMonth';
 import MonthHeader from './MonthHeader';
+import ReturnButton from './ReturnButton';
 import SowingList from './SowingList';
 
 const ThisMonthScreen = () => {
@@ -26,6 +27,7 @@ const ThisMonthScreen = () => {
   const yearMonth =
     choice?.chosenIn === currentYearMonth ? choice.yearMonth : currentYearMonth;
   const month = getMonth(yearMonth);
+  const isCurrentMonth = yearMonth === currentYearMonth;
 
   const sowablePackets = useMemo(
     () => packets.filter(packet => isSowableInMonth(packet, month)),
@@ -56,7 +58,7 @@ const ThisMonthScreen = () => {
             <EmptyMonth
               packets={packets}
               month={month}
-              isCurrentMonth={yearMonth === currentYearMonth}
+              isCurrentMonth={isCurrentMonth}
               onShiftMonth={monthOffset =>
                 showMonth(addMonthsToYearMonth(yearMonth, monthOffset))
               }
@@ -64,6 +66,7 @@ const ThisMonthScreen = () => {
           )}
         </ScreenScrollView>
       )}
+      {!isCurrentMonth && <ReturnButton onPress={() => setChoice(null)} />}
     </Screen>
   );
 };

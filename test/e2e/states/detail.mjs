@@ -3,8 +3,10 @@ import {
   PACKETS,
   PEA,
   PLANS,
+  failPhotoUpload,
   openPacket,
   pressButton,
+  rejectChange,
 } from '../libraryData.mjs';
 
 const [, , CARROT, , SWEET_PEA] = PACKETS;
@@ -94,6 +96,10 @@ export const states = [
   createState('used-up', pea, context =>
     pressButton(context, 'detail.markUsedUp'),
   ),
+  createState('sync-problems', pea, async context => {
+    await failPhotoUpload(context);
+    await rejectChange(context);
+  }),
   createState('deleted', pea, async ({ page, t, device, account }) => {
     const [{ id }] = account.packets;
     await account.request(`/packets/${id}`, { method: 'DELETE' });

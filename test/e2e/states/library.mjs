@@ -1,14 +1,36 @@
+import { randomUUID } from 'node:crypto';
 import {
   LONG_PACKET,
   PACKETS,
+  PEA,
   createManyPackets,
+  failPhotoUpload,
+  openPacket,
+  rejectChange,
   pressButton,
+  searchFor,
+  swipeRow,
 } from '../libraryData.mjs';
 
 const account = { packets: PACKETS };
 
-const searchFor = ({ page, t }, query) =>
-  page.getByRole('searchbox', { name: t('library.search') }).fill(query);
+// `device.signIn` would wait for the sync that `handleSync` withholds.
+const createFirstSyncState = (name, handleSync, continueSetUp) => ({
+  name,
+  account: null,
+  setUp: async context => {
+    const { page, server } = context;
+    const email = `${randomUUID()}@example.com`;
+    await page.route('**/sync*', handleSync);
+    await page.getByRole('textbox').fill(email);
+    await page.getByRole('textbox').press('Enter');
+    const codeInput = page.locator('[autocomplete="one-time-code"]');
+    await codeInput.waitFor();
+    await codeInput.fill(await server.readCode(email));
+    await page.getByRole('tablist').waitFor();
+    await continueSetUp?.(context);
+  },
+});
 
 export const states = [
   { name: 'empty' },
@@ -46,15 +68,30 @@ export const states = [
   {
     name: 'swipe',
     account,
-    setUp: async ({ page }) => {
-      const row = page.getByRole('button', { name: /^Basil/ });
-      const { x, y, width } = await row.boundingBox();
-      await page.mouse.move(x + width - 20, y + 20);
-      await page.mouse.down();
-      await page.mouse.move(x + width - 170, y + 20, { steps: 8 });
-    },
+    setUp: context => swipeRow(context, 'Basil'),
   },
   { name: 'offline', account, setUp: ({ device }) => device.goOffline() },
   { name: 'long-name', account: { packets: [LONG_PACKET, PACKETS[1]] } },
   { name: 'large-library', account: { packets: createManyPackets(1000) } },
+  createFirstSyncState('first-sync', () => {}),
+  createFirstSyncState(
+    'first-sync-failed',
+    route => route.abort(),
+    ({ page, t }) => page.getByText(t('library.firstSync.failed')).waitFor(),
+  ),
+  createFirstSyncState(
+    'first-sync-offline',
+    () => {},
+    ({ device }) => device.goOffline(),
+  ),
+  {
+    name: 'sync-problems',
+    account: { packets: [PEA, PACKETS[1]] },
+    setUp: async context => {
+      await openPacket(context, 'Pea');
+      await failPhotoUpload(context);
+      await rejectChange(context);
+      await pressButton(context, 'common.back');
+    },
+  },
 ];

@@ -32,8 +32,10 @@ export default {
     title: '{{title}} löschen?',
     message:
       'Das Tütchen, seine Fotos und Notizen werden gelöscht. Das lässt sich nicht rückgängig machen.',
-    plans_one: 'Auch {{count}} Aussaat wird gelöscht.',
-    plans_other: 'Auch {{count}} Aussaaten werden gelöscht.',
+    messageWithPlans_one:
+      '{{count}} Aussaat wird mit dem Tütchen, seinen Fotos und Notizen gelöscht. Das lässt sich nicht rückgängig machen.',
+    messageWithPlans_other:
+      '{{count}} Aussaaten werden mit dem Tütchen, seinen Fotos und Notizen gelöscht. Das lässt sich nicht rückgängig machen.',
     done: '{{title}} gelöscht',
   },
   missing: {

@@ -32,8 +32,10 @@ export default {
     title: 'Delete {{title}}?',
     message:
       'The packet, its photos and its notes will be deleted. This cannot be undone.',
-    plans_one: '{{count}} plan goes with it.',
-    plans_other: '{{count}} plans go with it.',
+    messageWithPlans_one:
+      '{{count}} plan will be deleted with the packet, its photos and its notes. This cannot be undone.',
+    messageWithPlans_other:
+      '{{count}} plans will be deleted with the packet, its photos and its notes. This cannot be undone.',
     done: '{{title}} deleted',
   },
   missing: {

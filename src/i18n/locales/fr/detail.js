@@ -33,8 +33,10 @@ export default {
     title: 'Supprimer {{title}} ?',
     message:
       'Le sachet, ses photos et ses notes seront supprimés. Cette action est définitive.',
-    plans_one: '{{count}} semis sera aussi supprimé.',
-    plans_other: '{{count}} semis seront aussi supprimés.',
+    messageWithPlans_one:
+      '{{count}} semis sera supprimé avec le sachet, ses photos et ses notes. Cette action est définitive.',
+    messageWithPlans_other:
+      '{{count}} semis seront supprimés avec le sachet, ses photos et ses notes. Cette action est définitive.',
     done: '{{title}} : sachet supprimé',
   },
   missing: {

@@ -33,8 +33,10 @@ export default {
     title: '{{title}} verwijderen?',
     message:
       'Het zakje, de foto’s en de notities worden verwijderd. Dit kan niet ongedaan worden gemaakt.',
-    plans_one: 'Ook {{count}} zaaimoment verdwijnt.',
-    plans_other: 'Ook {{count}} zaaimomenten verdwijnen.',
+    messageWithPlans_one:
+      '{{count}} zaaimoment wordt samen met het zakje, de foto’s en de notities verwijderd. Dit kan niet ongedaan worden gemaakt.',
+    messageWithPlans_other:
+      '{{count}} zaaimomenten worden samen met het zakje, de foto’s en de notities verwijderd. Dit kan niet ongedaan worden gemaakt.',
     done: '{{title}} verwijderd',
   },
   missing: {
