@@ -55,11 +55,11 @@ const findGerminationFields = ({ has }) => {
 };
 
 const findMonthFields = ({ has }) => {
-  const isMethod =
-    (has('indoor') && has('outdoor')) ||
-    (has('outdoor') && has('plantingOut') && has('sowing'));
-  if (isMethod || (has('sowing') && has('method'))) {
+  if ((has('indoor') && has('outdoor')) || (has('sowing') && has('method'))) {
     return ['sowingMethod', 'sowingMonths'];
+  }
+  if (has('outdoor') && has('plantingOut') && has('sowing')) {
+    return ['sowingMethod', 'sowOutdoorMonths'];
   }
   if (has('sown', 'plantingOut')) {
     return [];
@@ -121,7 +121,7 @@ const RULES = [
   ({ hasOnly }) => hasOnly('variety', 'name', 'kind', 'type') && ['variety'],
   ({ hasOnly }) => hasOnly('type', 'name') && ['type', 'name'],
   ({ hasOnly }) => hasOnly('kind', 'name') && ['type', 'name'],
-  ({ hasOnly }) => hasOnly('name') && ['name'],
+  ({ hasOnly }, unit) => hasOnly('name') && [unit ? 'plantSpacingMm' : 'name'],
   ({ hasOnly }, unit) => unit && hasOnly('row') && ['rowSpacingMm'],
 ];
 
@@ -138,8 +138,8 @@ const findWindow = ({ has }) => {
   return has('outdoor') ? 'outdoor' : null;
 };
 
-// Gives 3 for "March", "Mar 2027" and "Sow Mar".
-const findMonth = words => {
+/** Gives 3 for the words of "March", "Mar 2027" and "Sow Mar". */
+export const findMonth = words => {
   const monthWords = words
     .split(' ')
     .filter(word => /^[a-z]{3,}$/.test(word) && readMonths(word).length === 1);

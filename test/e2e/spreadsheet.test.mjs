@@ -32,7 +32,7 @@ test('Undo also removes imported packets that have synced', async () => {
   await importSpreadsheet(device, createSeedListFile(5), 5);
   await waitForPacketCount(account, 6);
 
-  await getButton(device, 'spreadsheet.undoImport').click();
+  await getButton(device, 'common.undo').click();
 
   await waitForPacketCount(account, 1);
   assert.equal((await account.fetchRows()).packets[0].name, 'Dill');

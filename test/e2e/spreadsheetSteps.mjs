@@ -38,5 +38,5 @@ export const previewSpreadsheet = async (device, file) => {
 export const importSpreadsheet = async (device, file, count) => {
   await previewSpreadsheet(device, file);
   await getButton(device, 'spreadsheet.importCount', { count }).click();
-  await getButton(device, 'spreadsheet.undoImport').waitFor();
+  await getButton(device, 'common.undo').waitFor();
 };

@@ -96,7 +96,7 @@ const generatePair = (min, max) =>
     .tuple(generateInteger(min, max), generateInteger(min, max))
     .map(pair => pair.sort((first, second) => first - second));
 
-const optional = arbitrary => fc.option(arbitrary, { freq: 3 });
+const makeOptional = arbitrary => fc.option(arbitrary, { freq: 3 });
 
 const date = fc
   .date({
@@ -122,29 +122,29 @@ const frostWindow = fc
 const packet = fc
   .record({
     name: generateText(80),
-    variety: optional(generateText(80)),
+    variety: makeOptional(generateText(80)),
     type: fc.constantFrom(...PACKET_TYPES),
-    brand: optional(generateText(80)),
+    brand: makeOptional(generateText(80)),
     sowIndoorMonths: fc.subarray(ALL_MONTHS),
     sowOutdoorMonths: fc.subarray(ALL_MONTHS),
     harvestMonths: fc.subarray(ALL_MONTHS),
     frostWindows: fc.array(frostWindow, { maxLength: 8 }),
-    depthMm: optional(generateInteger(0, 5000)),
-    plantSpacingMm: optional(generateInteger(0, 5000)),
-    rowSpacingMm: optional(generateInteger(0, 5000)),
+    depthMm: makeOptional(generateInteger(0, 5000)),
+    plantSpacingMm: makeOptional(generateInteger(0, 5000)),
+    rowSpacingMm: makeOptional(generateInteger(0, 5000)),
     tenths: generatePair(-200, 600),
     hasTemperatures: fc.tuple(fc.boolean(), fc.boolean()),
-    daysToGerminate: optional(generateInteger(0, 730)),
-    bestBefore: optional(date),
-    packedYear: optional(generateInteger(1900, 2200)),
-    germinationRatePercent: optional(
+    daysToGerminate: makeOptional(generateInteger(0, 730)),
+    bestBefore: makeOptional(date),
+    packedYear: makeOptional(generateInteger(1900, 2200)),
+    germinationRatePercent: makeOptional(
       generateInteger(0, 1000).map(tenths => tenths / 10),
     ),
-    germinationTestDate: optional(date),
-    quantityNote: optional(generateText(80)),
-    storageLocation: optional(generateText(80)),
+    germinationTestDate: makeOptional(date),
+    quantityNote: makeOptional(generateText(80)),
+    storageLocation: makeOptional(generateText(80)),
     status: fc.constantFrom('inStock', 'usedUp'),
-    notes: optional(generateText(2000, ['\n', '\n\n'])),
+    notes: makeOptional(generateText(2000, ['\n', '\n\n'])),
   })
   .map(({ tenths, hasTemperatures, ...fields }) =>
     createPacket({

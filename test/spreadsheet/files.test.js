@@ -84,6 +84,14 @@ describe('delimited text', () => {
     );
   });
 
+  test('counts a line break that spans two chunks once', async () => {
+    const start = 'Name,Notes\r\nPea,'.padEnd(128 * 1024 - 1, ' ');
+
+    const { errors } = await parseBytes(toBytes(`${start}\r\n,Mystery`));
+
+    expect(errors).toMatchObject([{ code: 'missingName', rowNumber: 3 }]);
+  });
+
   test('reports progress while a large file is read', async () => {
     const fractions = [];
 

@@ -82,7 +82,7 @@ test('Undo removes the imported packets and no others', async () => {
   await previewFile('Name\nLeek', { packets: [{ name: 'Basil' }] });
   await pressButton('Import 1 packet');
 
-  await pressButton('Undo import');
+  await pressButton('Undo');
   await screen.findByText('Import undone');
 
   for (let stepCount = 3; stepCount > 0; stepCount--) {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import ActionBar from '../../components/ActionBar';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -26,16 +27,16 @@ const SummaryStep = ({ flow }) => {
   const exceptions = countExceptions(flow);
 
   return (
-    <ScreenScrollView hasBottomInset>
-      <EmptyState
-        icon="checkmark"
-        title={t('spreadsheet.importedCount', {
-          count: flow.importedIds.length,
-        })}
-        message={t('spreadsheet.importedMessage')}
-      >
-        {exceptions.length > 0 && (
-          <View style={styles.exceptions}>
+    <>
+      <ScreenScrollView>
+        <EmptyState
+          icon="checkmark"
+          title={t('spreadsheet.importedCount', {
+            count: flow.importedIds.length,
+          })}
+          message={t('spreadsheet.importedMessage')}
+        >
+          {exceptions.length > 0 && (
             <RowGroup>
               {exceptions.map(([name, count]) => (
                 <View key={name} accessible style={styles.row}>
@@ -46,25 +47,27 @@ const SummaryStep = ({ flow }) => {
                 </View>
               ))}
             </RowGroup>
-          </View>
-        )}
+          )}
+        </EmptyState>
+      </ScreenScrollView>
+      <ActionBar style={styles.actions}>
+        <Button
+          variant="secondary"
+          label={t('common.undo')}
+          onPress={flow.undoImport}
+          style={styles.action}
+        />
         <Button
           label={t('spreadsheet.openLibrary')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
+          style={styles.action}
         />
-        <Button
-          variant="text"
-          icon="arrow-undo-outline"
-          label={t('spreadsheet.undoImport')}
-          onPress={flow.undoImport}
-        />
-      </EmptyState>
-    </ScreenScrollView>
+      </ActionBar>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  exceptions: { marginBottom: SPACING.gap },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,6 +75,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gap,
   },
   label: { flex: 1 },
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1 },
 });
 
 export default SummaryStep;

@@ -1,4 +1,5 @@
 import { readSowingMethod } from '../../parser/readers';
+import { findMonth } from '../describeHeader';
 import { HEADER_TERMS, normalizeWords, VALUE_TERMS } from '../vocabulary';
 import { toResult } from './results';
 
@@ -15,6 +16,12 @@ const readWeekOffsets = (text, words) => {
   );
 };
 
+// The numbers of a date or a day count are no weeks.
+const hasOtherNumbers = (text, words) =>
+  /\d[/.,]\d/.test(text) ||
+  HEADER_TERMS.days.occursIn(words) ||
+  findMonth(words) !== null;
+
 /**
  * Reads "6-8 weeks before last frost" or "Last frost: -8 … -6" as a frost window
  * without its method. `header` may hold every word. Returns null otherwise.
@@ -27,7 +34,8 @@ export const readFrostOffsets = (text, header) => {
   const isFrostWindow =
     HEADER_TERMS.frost.occursIn(words) &&
     HEADER_TERMS.weeks.occursIn(words) &&
-    [1, 2].includes(offsets.length);
+    [1, 2].includes(offsets.length) &&
+    !hasOtherNumbers(text, textWords);
   if (!isFrostWindow) {
     return null;
   }

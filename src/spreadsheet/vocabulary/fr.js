@@ -31,9 +31,9 @@ export const fr = {
     harvest: 'recolte*, cueillette',
     flowering: 'floraison',
     depth: 'profondeur, prof',
-    spacing:
-      'espacement*, ecartement*, ecart, distance*, espace, entre, inter*rang*',
-    row: 'rang, rangs, rangee*, ligne, lignes, inter*rang*',
+    spacing: `espacement*, ecartement*, ecart, distance*, espace, entre, interrang*,
+      interligne*`,
+    row: 'rang, rangs, rangee*, ligne, lignes, interrang*, interligne*',
     inRow: 'sur le rang, sur la ligne, dans le rang, sur rang',
     temperature: 'temperature*, t degree',
     germination: 'germinat*, levee',

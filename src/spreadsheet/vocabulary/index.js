@@ -12,6 +12,7 @@ const VOCABULARIES = { en, nl, de, fr };
 export const normalizeWords = text =>
   foldText(text.replace(/[a-z](?=[A-Z])/g, '$& '))
     .replace(/%/g, ' percent ')
+    .replace(/#/g, ' number ')
     .replace(/[°º]/g, ' degree ')
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();

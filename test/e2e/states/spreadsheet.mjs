@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { zipSync } from 'fflate';
 import {
   chooseSpreadsheet,
   createCsvFile,
@@ -116,6 +117,11 @@ export const states = [
     createBinaryFile('Seeds with photos.xlsx', Buffer.alloc(31 * 2 ** 20)),
   ),
   createRefusalState('too-many-rows', () => createSeedListFile(20001)),
+  createRefusalState('workbook-too-large', () => {
+    const files = { 'xl/workbook.xml': new Uint8Array(65 * 2 ** 20) };
+    const archive = Buffer.from(zipSync(files, { level: 1 }));
+    return createBinaryFile('Garden.xlsx', archive);
+  }),
   createRefusalState('not-a-spreadsheet', () =>
     createBinaryFile('Catalogue.pdf', Buffer.from('%PDF-1.7')),
   ),
@@ -129,6 +135,18 @@ export const states = [
     createCsvFile(['Name', '"Kale', 'Leek']),
   ),
   createRefusalState('no-rows', () => createCsvFile(['Name,Variety'])),
+  {
+    name: 'file-unavailable',
+    deviceOptions: { expectedErrors: [/The provider is offline/] },
+    setUp: async ({ device, page }) => {
+      await page.evaluate(() => {
+        File.prototype.arrayBuffer = () =>
+          Promise.reject(new Error('The provider is offline'));
+      });
+      await chooseSpreadsheet(device, seedList);
+      await getButton(device, 'spreadsheet.chooseAnotherFile').waitFor();
+    },
+  },
   { name: 'export', account, setUp: openExport },
   {
     name: 'export-without-plans',

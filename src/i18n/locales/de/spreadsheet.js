@@ -113,7 +113,6 @@ export default {
     notes: 'Notizen gekürzt',
   },
   openLibrary: 'Zur Sammlung',
-  undoImport: 'Import rückgängig machen',
   importUndone: 'Import rückgängig gemacht',
   exportTitle: 'Exportieren',
   exportMessage: 'CSV-Dateien für Excel, Numbers und Google Tabellen.',

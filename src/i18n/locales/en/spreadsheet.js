@@ -110,7 +110,6 @@ export default {
     notes: 'Notes shortened',
   },
   openLibrary: 'Open library',
-  undoImport: 'Undo import',
   importUndone: 'Import undone',
   exportTitle: 'Export',
   exportMessage: 'CSV files that open in Excel, Numbers and Google Sheets.',

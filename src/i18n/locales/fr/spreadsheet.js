@@ -112,7 +112,6 @@ export default {
     notes: 'Notes raccourcies',
   },
   openLibrary: 'Ouvrir la grainothèque',
-  undoImport: 'Annuler l’import',
   importUndone: 'Import annulé',
   exportTitle: 'Exporter',
   exportMessage:

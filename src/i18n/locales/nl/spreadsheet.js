@@ -111,7 +111,6 @@ export default {
     notes: 'Notities ingekort',
   },
   openLibrary: 'Naar de bibliotheek',
-  undoImport: 'Import ongedaan maken',
   importUndone: 'Import ongedaan gemaakt',
   exportTitle: 'Exporteren',
   exportMessage:
