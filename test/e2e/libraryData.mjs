@@ -1,5 +1,8 @@
 // Rows and steps that the Library, Packet Detail and This Month tests share.
 import { waitUntil } from './harness/index.mjs';
+import { getButton } from './scanSteps.mjs';
+
+const BACKOFF_STEP_MS = 4000;
 
 const LONG_NAME =
   'Purple sprouting broccoli from the allotment society’s seed swap of last October';
@@ -94,8 +97,11 @@ export const createManyPackets = count =>
     variety: `Selection ${index + 1}`,
   }));
 
-export const pressButton = ({ page, t }, labelKey) =>
-  page.getByRole('button', { name: t(labelKey), exact: true }).click();
+// A sheet that is still sliding in would move away from the next click.
+export const pressButton = async (device, labelKey) => {
+  await getButton(device, labelKey).click();
+  await device.waitForIdle();
+};
 
 export const openPacket = ({ page }, name) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
@@ -113,32 +119,35 @@ export const swipeRow = async ({ page }, name) => {
 };
 
 /** On Packet Detail, adds a photo whose upload fails at every attempt. */
-export const failPhotoUpload = async context => {
-  const { page, t, device } = context;
+export const failPhotoUpload = async device => {
+  const { page, t } = device;
   await page.route('**/media/*', route => route.abort());
-  await pressButton(context, 'detail.edit');
-  await pressButton(context, 'form.photos.add.front');
+  await pressButton(device, 'detail.edit');
+  await page.getByText(t('form.photos.subtitle')).click();
+  await pressButton(device, 'form.photos.add.front');
   await device.choosePhoto(
-    page.getByRole('button', { name: t('scan.choosePhoto') }),
+    getButton(device, 'scan.choosePhoto'),
     'en-GB-06-front.jpg',
   );
-  await page.getByRole('button', { name: t('scan.viewPhoto.front') }).waitFor();
-  await pressButton(context, 'form.save');
-  // Each return to the foreground skips the backoff before the next attempt.
+  await getButton(device, 'scan.viewPhoto.front').waitFor();
+  await Promise.all([
+    page.waitForRequest('**/media/*'),
+    pressButton(device, 'form.save'),
+  ]);
   await waitUntil(async () => {
-    await device.returnToForeground();
+    await page.clock.fastForward(BACKOFF_STEP_MS);
     return page.getByText(t('detail.uploadFailed')).isVisible();
   });
 };
 
 /** On Packet Detail, makes a change that the server refuses. */
-export const rejectChange = async context => {
-  const { page, t } = context;
+export const rejectChange = async device => {
+  const { page, t } = device;
   await page.route('**/packets/*', route =>
     route.continue({
       postData: { ...route.request().postDataJSON(), name: '' },
     }),
   );
-  await pressButton(context, 'detail.markUsedUp');
+  await pressButton(device, 'detail.markUsedUp');
   await page.getByText(t('settings.rejected.packet')).waitFor();
 };

@@ -67,7 +67,7 @@ const LibraryScreen = () => {
             onQueryChange={setQuery}
             onTypeChange={setType}
           />
-          <ScanButton />
+          {query === '' && packets.length > 0 && <ScanButton />}
         </>
       ) : (
         <ScreenScrollView refreshControl={<SyncRefreshControl />}>

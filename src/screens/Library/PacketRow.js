@@ -45,12 +45,13 @@ const PacketRow = ({ packet, showsOrigin, showsAge }) => {
     navigation.navigate('PacketDetail', { packetId: packet.id });
   };
 
-  return (
-    <UsedUpSwipe packet={packet} onSwipe={() => markUsedUp(packet)}>
+  const renderRow = isMoving => (
+    <>
       <Card
         aria-label={label}
         accessibilityActions={isInStock(packet) ? [usedUpAction] : []}
         onAccessibilityAction={() => markUsedUp(packet)}
+        disabled={isMoving}
         onPress={openPacket}
         style={styles.card}
       >
@@ -81,7 +82,15 @@ const PacketRow = ({ packet, showsOrigin, showsAge }) => {
       {hasFailedUpload && (
         <RetryUploadButton packet={packet} style={styles.retry} />
       )}
-    </UsedUpSwipe>
+    </>
+  );
+
+  return (
+    <UsedUpSwipe
+      packet={packet}
+      renderRow={renderRow}
+      onSwipe={() => markUsedUp(packet)}
+    />
   );
 };
 

@@ -10,8 +10,11 @@ import { isInStock } from '../../utils/packets';
 const ACTION_WIDTH = 116;
 const SWIPE_THRESHOLD = 80;
 
-/** Calls `onSwipe` when the row of an in-stock `packet` is swiped left. */
-const UsedUpSwipe = ({ packet, onSwipe, children }) => {
+/**
+ * Calls `onSwipe` when the row of an in-stock `packet` is swiped left.
+ * `renderRow(isMoving)` lets the row ignore the tap that ends a swipe.
+ */
+const UsedUpSwipe = ({ packet, onSwipe, renderRow }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef(null);
@@ -56,7 +59,7 @@ const UsedUpSwipe = ({ packet, onSwipe, children }) => {
       onSwipeableClose={() => setSwipedId(null)}
       containerStyle={styles.container}
     >
-      <View style={swipedId !== null && styles.moving}>{children}</View>
+      {renderRow(swipedId !== null)}
     </Swipeable>
   );
 };
@@ -68,8 +71,6 @@ const useStyles = createStylesHook(colors =>
       marginHorizontal: SPACING.screen,
       marginBottom: SPACING.gap,
     },
-    // The end of a swipe must not count as a tap on the row.
-    moving: { pointerEvents: 'none' },
     action: {
       width: ACTION_WIDTH,
       marginLeft: SPACING.small,

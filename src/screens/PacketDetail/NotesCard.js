@@ -74,7 +74,7 @@ const useStyles = createStylesHook(colors =>
       textAlignVertical: 'top',
     },
     // Long notes scroll inside the space above the keyboard.
-    editingInput: { maxHeight: 180 },
+    editingInput: { maxHeight: 140 },
     hint: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
   }),
 );

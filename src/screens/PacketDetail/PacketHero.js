@@ -17,7 +17,7 @@ import { getViabilityWarning } from '../../utils/viability';
 import { TOP_BAR_HEIGHT } from './DetailTopBar';
 
 const THUMBNAIL_WIDTH = 96;
-const MAX_LARGE_NAME_LENGTH = 11;
+const MAX_LARGE_NAME_LENGTH = 10;
 
 const PacketHero = ({ packet, onViabilityPress }) => {
   const { t } = useTranslation();

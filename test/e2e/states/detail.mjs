@@ -27,12 +27,12 @@ const FROST_PACKET = {
 const createState = (name, account, setUpDetail) => ({
   name,
   account,
-  setUp: async context => {
-    await openPacket(context, account.packets[0].name);
-    await context.page
-      .getByRole('button', { name: context.t('detail.more') })
+  setUp: async ({ device, account: createdAccount }) => {
+    await openPacket(device, account.packets[0].name);
+    await device.page
+      .getByRole('button', { name: device.t('detail.more') })
       .waitFor();
-    await setUpDetail?.(context);
+    await setUpDetail?.(device, createdAccount);
   },
 });
 
@@ -41,15 +41,15 @@ const pea = {
   plans: PLANS.filter(({ packetIndex }) => packetIndex === 0),
 };
 
-const chooseAction = async (context, labelKey) => {
-  await pressButton(context, 'detail.more');
-  await pressButton(context, labelKey);
+const chooseAction = async (device, labelKey) => {
+  await pressButton(device, 'detail.more');
+  await pressButton(device, labelKey);
 };
 
-const enterSproutedCount = async (context, text) => {
-  await pressButton(context, 'library.checkViability');
-  await context.page
-    .getByLabel(context.t('detail.viability.field.sproutedCount'))
+const enterSproutedCount = async (device, text) => {
+  await pressButton(device, 'library.checkViability');
+  await device.page
+    .getByLabel(device.t('detail.viability.field.sproutedCount'))
     .fill(text);
 };
 
@@ -58,14 +58,15 @@ const scrollToButton = ({ page, t }, labelKey) =>
 
 export const states = [
   createState('full', pea),
-  createState('scrolled', pea, context =>
-    scrollToButton(context, 'detail.addPhotos'),
+  createState('scrolled', pea, device =>
+    scrollToButton(device, 'detail.addPhotos'),
   ),
   createState('photo', { packets: [SWEET_PEA] }),
-  createState('photos', { packets: [SWEET_PEA] }, context =>
-    scrollToButton(context, 'form.photos.rawText'),
+  createState('photos', { packets: [SWEET_PEA] }, device =>
+    scrollToButton(device, 'form.photos.rawText'),
   ),
-  createState('notes', pea, async ({ page, t, device }) => {
+  createState('notes', pea, async device => {
+    const { page, t } = device;
     await page.getByRole('textbox', { name: t('common.field.notes') }).click();
     await device.openKeyboard();
   }),
@@ -75,32 +76,33 @@ export const states = [
   }),
   createState('frost-window', { packets: [FROST_PACKET] }),
   createState('long-name', { packets: [LONG_PACKET] }),
-  createState('actions', pea, context => pressButton(context, 'detail.more')),
-  createState('delete', pea, async context => {
-    await chooseAction(context, 'detail.delete.action');
-    await context.page
-      .getByRole('button', { name: context.t('common.cancel') })
+  createState('actions', pea, device => pressButton(device, 'detail.more')),
+  createState('delete', pea, async device => {
+    await chooseAction(device, 'detail.delete.action');
+    await device.page
+      .getByRole('button', { name: device.t('common.cancel') })
       .waitFor();
   }),
-  createState('restock', { packets: [{ ...PEA, status: 'usedUp' }] }, context =>
-    pressButton(context, 'detail.restock.action'),
+  createState('restock', { packets: [{ ...PEA, status: 'usedUp' }] }, device =>
+    pressButton(device, 'detail.restock.action'),
   ),
-  createState('viability', { packets: [CARROT] }, context =>
-    enterSproutedCount(context, '6'),
+  createState('viability', { packets: [CARROT] }, device =>
+    enterSproutedCount(device, '6'),
   ),
-  createState('viability-error', { packets: [CARROT] }, async context => {
-    await enterSproutedCount(context, '12');
-    await context.device.openKeyboard();
-    await pressButton(context, 'detail.viability.save');
+  createState('viability-error', { packets: [CARROT] }, async device => {
+    await enterSproutedCount(device, '12');
+    await device.openKeyboard();
+    await pressButton(device, 'detail.viability.save');
   }),
-  createState('used-up', pea, context =>
-    pressButton(context, 'detail.markUsedUp'),
+  createState('used-up', pea, device =>
+    pressButton(device, 'detail.markUsedUp'),
   ),
-  createState('sync-problems', pea, async context => {
-    await failPhotoUpload(context);
-    await rejectChange(context);
+  createState('sync-problems', pea, async device => {
+    await failPhotoUpload(device);
+    await rejectChange(device);
   }),
-  createState('deleted', pea, async ({ page, t, device, account }) => {
+  createState('deleted', pea, async (device, account) => {
+    const { page, t } = device;
     const [{ id }] = account.packets;
     await account.request(`/packets/${id}`, { method: 'DELETE' });
     await device.returnToForeground();

@@ -38,27 +38,27 @@ export const states = [
   {
     name: 'search',
     account,
-    setUp: async context => {
-      await searchFor(context, 'binder 2');
-      await context.device.openKeyboard();
+    setUp: async ({ device }) => {
+      await searchFor(device, 'binder 2');
+      await device.openKeyboard();
     },
   },
   {
     name: 'no-results',
     account,
-    setUp: context => searchFor(context, 'okra'),
+    setUp: ({ device }) => searchFor(device, 'okra'),
   },
   {
     name: 'sort',
     account,
-    setUp: context => pressButton(context, 'library.sort'),
+    setUp: ({ device }) => pressButton(device, 'library.sort'),
   },
   {
     name: 'oldest-first',
     account,
-    setUp: async context => {
-      const { page, t } = context;
-      await pressButton(context, 'library.sort');
+    setUp: async ({ device }) => {
+      const { page, t } = device;
+      await pressButton(device, 'library.sort');
       await page
         .getByRole('radio', { name: t('library.sortOrder.oldestSeed') })
         .click();
@@ -68,7 +68,7 @@ export const states = [
   {
     name: 'swipe',
     account,
-    setUp: context => swipeRow(context, 'Basil'),
+    setUp: ({ device }) => swipeRow(device, 'Basil'),
   },
   { name: 'offline', account, setUp: ({ device }) => device.goOffline() },
   { name: 'long-name', account: { packets: [LONG_PACKET, PACKETS[1]] } },
@@ -87,11 +87,11 @@ export const states = [
   {
     name: 'sync-problems',
     account: { packets: [PEA, PACKETS[1]] },
-    setUp: async context => {
-      await openPacket(context, 'Pea');
-      await failPhotoUpload(context);
-      await rejectChange(context);
-      await pressButton(context, 'common.back');
+    setUp: async ({ device }) => {
+      await openPacket(device, 'Pea');
+      await failPhotoUpload(device);
+      await rejectChange(device);
+      await pressButton(device, 'common.back');
     },
   },
 ];

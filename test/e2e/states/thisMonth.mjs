@@ -17,9 +17,9 @@ export const states = [
     name: 'other-month',
     account,
     deviceOptions: { date: '2027-10-15' },
-    setUp: async context => {
-      await openTab(context);
-      await pressButton(context, 'calendar.next.month');
+    setUp: async ({ device }) => {
+      await openTab(device);
+      await pressButton(device, 'calendar.next.month');
     },
   },
   {

@@ -1,6 +1,6 @@
 export default {
   subtitle: 'Deine Samentütchen',
-  toSowNow: '{{total}} jetzt zu säen',
+  toSowNow: '{{total}} zu säen',
   shownOfTotal: '{{shown}} von {{packets}}',
   offline: 'Offline',
   offlineRefresh:
@@ -31,8 +31,7 @@ export default {
   },
   noResults: {
     title: 'Keine Tütchen gefunden',
-    message:
-      'Versuche es mit einem anderen Namen, einer Sorte, Marke oder einem Lagerort.',
+    message: 'Suche nach Name, Sorte, Marke oder Lagerort.',
     filtered: 'Deine Filter blenden deine Tütchen aus.',
     clear: 'Filter zurücksetzen',
   },

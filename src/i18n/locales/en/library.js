@@ -30,7 +30,7 @@ export default {
   },
   noResults: {
     title: 'No packets match',
-    message: 'Try another name, variety, brand or storage place.',
+    message: 'Search by name, variety, brand or where a packet is stored.',
     filtered: 'Your filters hide the packets that you have.',
     clear: 'Clear filters',
   },
