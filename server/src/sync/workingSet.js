@@ -47,7 +47,10 @@ export const loadWorkingSet = async (transaction, userId, changes) => {
   };
 
   const deletedIds = { packet: new Set(), plan: new Set() };
-  const ids = [...packetIds, ...planIds];
+  const ids = [
+    ...packetIds.filter(id => !records.packet.has(id)),
+    ...planIds.filter(id => !records.plan.has(id)),
+  ];
   for (const { type, id } of await listTombstones(transaction, userId, ids)) {
     deletedIds[type].add(id);
   }

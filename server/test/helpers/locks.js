@@ -9,15 +9,16 @@ export const stallBatches = async (context, database) => {
   context.after(() => transaction.isCompleted() || transaction.rollback());
   // SHARE mode admits a batch's row lock, but not its update of the user.
   await transaction.raw('LOCK TABLE users IN SHARE MODE');
-  const hasStalledBatch = async () => {
+  const countStalledBatches = async () => {
     const { rows } = await database.raw(
       `SELECT FROM pg_stat_activity
        WHERE datname = current_database() AND wait_event_type = 'Lock'`,
     );
-    return rows.length > 0;
+    return rows.length;
   };
   return {
-    waitForBatch: () => waitUntil(hasStalledBatch),
+    waitForBatches: count =>
+      waitUntil(async () => (await countStalledBatches()) >= count),
     release: () => transaction.commit(),
   };
 };
