@@ -22,7 +22,6 @@ const PERIOD_FILLERS = [
 ];
 const TIME_OF_DAY = /[T ]\d\d?:\d\d(:[\d.]+)?(Z| [AP]M)?$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
-const DAY_ABBREVIATION = /(\d) ?d$/;
 
 const readCellTerms = text =>
   text.length > MAX_TEXT_LENGTH
@@ -123,12 +122,8 @@ export const readTemperatureRange = (text, defaultUnit) => {
 
 /** Reads a number of days; a range gives its upper bound. */
 export const readDayCount = text =>
-  readOnlyMeasurement(
-    readCellTerms(text.replace(DAY_ABBREVIATION, '$1 days')),
-    'duration',
-    'day',
-    [],
-  )?.maxDays ?? null;
+  readOnlyMeasurement(readCellTerms(text), 'duration', 'day', [])?.maxDays ??
+  null;
 
 /**
  * Reads `{date}`; a year or month alone gives its last day. Without `order`

@@ -43,6 +43,7 @@ test.each([
   ['Thin 3 weeks after emergence', null],
   ['Germinate at 16°C. Takes 7-14 days.', 14],
   ['Keep warm until after germination, which takes 21 days', 21],
+  ['Shoots should show in a fortnight', 14],
   ['Germination 85%', null],
   ['Kiemt na 8/10 dagen', 10],
   ['Keimdauer (Tage): 10-20', 20],

@@ -88,6 +88,7 @@ describe('assigns each period to its method', () => {
     ['Sow in March. Place in a propagator at 20°C.', { indoor: [3] }],
     ['In april zaaien. Kiemt binnen 20 dagen.', { outdoor: [4] }],
     ['Voor een vroege oogst in januari onder glas zaaien.', { indoor: [1] }],
+    ['Im April direkt ins Beet, Pflanzen später verziehen.', { outdoor: [4] }],
     ['Sow early crops in March.', { outdoor: [3] }],
     [
       'Zaai in maart binnen voor of vanaf mei direct buiten.',

@@ -131,6 +131,30 @@ test('takes a Latin name that is the title as the name', () => {
   });
 });
 
+test('does not take a large slogan for the variety', () => {
+  const fields = parseFront(
+    ['Hartwell', 40],
+    ['Carrot', 90],
+    ['Sweet and crunchy', 50],
+  );
+
+  expect(fields.variety).toBeNull();
+});
+
+test('takes a mixture for the name rather than the brand', () => {
+  const fields = parseFront(
+    ['Hartwell', 40],
+    ['Bee & Butterfly Mix', 80],
+    ['Annual flowers', 30],
+  );
+
+  expect(fields).toMatchObject({
+    name: 'Bee & butterfly mix',
+    brand: 'Hartwell',
+    type: 'flower',
+  });
+});
+
 test('leaves the name and type empty when no line names a crop', () => {
   const fields = parseFront(['Hartwell', 40], ['Easy to grow', 30]);
 

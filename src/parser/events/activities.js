@@ -34,7 +34,7 @@ const findInSentence = (clauses, index) => {
   const later =
     laterClause && !hasTime(laterClause) ? getFirstActivity(laterClause) : null;
   if (!opensNextStep(clause)) {
-    return earlier ?? later;
+    return earlier ?? (hasMethod(clause) && later !== 'sow' ? null : later);
   }
   return later ?? (hasMethod(clause) ? earlier : null);
 };

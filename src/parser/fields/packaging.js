@@ -6,7 +6,8 @@ import { DATE_TAGS } from '../values/labelledValues';
 
 const MIN_YEAR = 1980;
 const MAX_YEAR = 2060;
-const MIN_UNLABELLED_SEED_COUNT = 4;
+const MAX_LABEL_DISTANCE = 4;
+const FEW_SEEDS = /^[1-3](?![\d.,]| \d)/;
 const INSTRUCTION_TAGS = [
   'sow',
   'plant',
@@ -36,51 +37,53 @@ export const extractDates = sentences => {
     );
   const findDate = tag => dates.find(({ label }) => label?.tags[tag])?.date;
   const seasonDate = findDate('packedFor');
-  const hasUnreadDate = sentences.some(({ items }) =>
+  // A season does not stand in for a printed date that could not be read.
+  const hasDateLabel = sentences.some(({ items }) =>
     containsTag(items, ['bestBefore']),
   );
   const packedDate = seasonDate ?? findDate('packed');
   return {
     bestBefore:
       findDate('bestBefore') ??
-      (seasonDate && !hasUnreadDate
+      (seasonDate && !hasDateLabel
         ? getLastDateOfMonth(getYear(seasonDate), 12)
         : null),
     packedYear: packedDate ? getYear(packedDate) : null,
   };
 };
 
-const toQuantityCandidate = ({ value, index, clause, sentence }) => {
-  const [previous, next] = [clause[index - 1], clause[index + 1]];
+// "5 seeds per pot", "800 seeds/g"
+const isRate = ({ value, sentence: { items } }) => {
+  const index = items.indexOf(value);
+  const [previous, next, afterNext] = [
+    items[index - 1],
+    items[index + 1],
+    items[index + 2],
+  ];
+  return (
+    previous?.tags.per ||
+    next?.tags.per ||
+    (next?.text === '/' && afterNext?.tags.unit)
+  );
+};
+
+// "Sow 3 seeds", "juicy slicers of 300 g", "10-12 oz fruits"
+const isInProse = ({ value, clause, index }) =>
+  containsTag(clause, INSTRUCTION_TAGS) ||
+  (value.unit === 'seed'
+    ? FEW_SEEDS.test(value.raw)
+    : value.raw.includes('-') ||
+      (index > 0 && clause.filter(isUnknownWord).length > 1));
+
+const toQuantityCandidate = mention => {
+  const { value, clause, index } = mention;
   const isLabelled = containsTag(
-    clause.slice(Math.max(index - 4, 0), index + 2),
+    clause.slice(Math.max(index - MAX_LABEL_DISTANCE, 0), index + 2),
     ['contents'],
   );
-  const [slash, denominator] = sentence.items.slice(
-    sentence.items.indexOf(value) + 1,
-  );
-  const isRate =
-    next?.tags.per ||
-    (slash?.text === '/' && denominator?.tags.unit) ||
-    previous?.tags.per;
-  if (
-    isRate ||
-    value.firstTerm.kind !== 'number' ||
-    value.firstTerm.text === '0'
-  ) {
-    return null;
-  }
-  const isInProse =
-    containsTag(clause, INSTRUCTION_TAGS) ||
-    (value.unit === 'weight' &&
-      index > 0 &&
-      clause.filter(isUnknownWord).length > 1 &&
-      clause.length > 4) ||
-    (value.unit === 'weight' && value.raw.includes('-'));
-  const isTooFew =
-    value.unit === 'seed' &&
-    parseInt(value.raw.replace(/[.,]/, ''), 10) < MIN_UNLABELLED_SEED_COUNT;
-  return isLabelled || !(isInProse || isTooFew)
+  const isNumeral =
+    value.firstTerm.kind === 'number' && value.firstTerm.text !== '0';
+  return isNumeral && !isRate(mention) && (isLabelled || !isInProse(mention))
     ? { text: value.raw, rank: isLabelled ? 1 : 0 }
     : null;
 };

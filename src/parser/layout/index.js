@@ -1,7 +1,5 @@
-import {
-  normalizeCharacters,
-  repairRecognitionErrors,
-} from '../text/normalize';
+import { normalizeCharacters } from '../text/normalize';
+import { repairRecognitionErrors } from '../text/repair';
 import { groupIntoBlocks, joinFragments, joinStretchedProse } from './blocks';
 import { groupIntoRows, measureLines } from './geometry';
 import { removeMonthGrids } from './monthGrids';

@@ -1,4 +1,5 @@
 import { getWeight, pickBest } from '../ranking';
+import { containsTag } from '../text/terms';
 import { isCapitalized } from '../text/tokenize';
 import { countWords } from './phrases';
 import { formatProperName } from './spelling';
@@ -16,14 +17,15 @@ const WEIGHTS = {
 };
 
 /** Tells whether a phrase is written like a firm: "Wren & Dibber", "Hellwig's". */
-export const hasBrandMark = ({ text }) => BRAND_MARK.test(text);
+export const hasBrandMark = ({ text, terms }) =>
+  BRAND_MARK.test(text) && !containsTag(terms, ['mixture']);
 
 const removeByline = ({ text, terms: [first, second] }) =>
   first.tags.byline && second && !isCapitalized(first.raw)
     ? text.slice(second.start)
     : text;
 
-const hasTitleCase = text =>
+export const hasTitleCase = text =>
   text
     .split(' ')
     .every(

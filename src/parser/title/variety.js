@@ -1,4 +1,4 @@
-import { hasBrandMark } from './brand';
+import { hasBrandMark, hasTitleCase } from './brand';
 import { isPlainPhrase } from './candidates';
 import { countWords } from './phrases';
 import { removeTranslations } from './translations';
@@ -30,6 +30,12 @@ const isHybrid = candidate =>
   HYBRID_MARK.test(candidate.text) &&
   (!candidate.isSlogan || candidate.text.endsWith(' F1'));
 
+// A variety may contain a slogan's words: "Great Lakes", "Witte zonder draad".
+const isClearSlogan = ({ text, terms, isSlogan }) =>
+  isSlogan &&
+  (countWords(text) > MAX_SLOGAN_LIKE_WORD_COUNT ||
+    (terms[0].tags.descriptor && !hasTitleCase(text)));
+
 const findBelow = (below, above, title) => {
   const index = below.findIndex(isPossibleVariety);
   const candidate = below[index];
@@ -42,10 +48,7 @@ const findBelow = (below, above, title) => {
     ? getSizeRatio(candidate, title.candidate)
     : MIN_SIZE_RATIO;
   if (sizeRatio >= CLEAR_SIZE_RATIO) {
-    const isLongSlogan =
-      candidate.isSlogan &&
-      countWords(candidate.text) > MAX_SLOGAN_LIKE_WORD_COUNT;
-    return candidate.isCompany || isLongSlogan ? null : candidate;
+    return candidate.isCompany || isClearSlogan(candidate) ? null : candidate;
   }
   // A small name that does not follow the title at once may be the brand.
   const followsTitle = below
