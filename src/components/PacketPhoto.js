@@ -21,7 +21,7 @@ const PacketPhoto = ({ photo, width, onPress }) => {
     >
       {uri ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={{ uri }}
           contentFit="cover"
           style={styles.image}

@@ -13,7 +13,7 @@ const PacketThumbnail = ({ packet, width = 56 }) => {
   }
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={{ uri }}
       recyclingKey={packet.frontPhotoKey}
       contentFit="cover"

@@ -75,10 +75,7 @@ test('scanning a used-up packet again restocks it without a second copy', async 
   await scanSample(device, 'en-GB-02');
 
   await getButton(device, 'form.duplicate.restock').click();
-  await device.page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Restock' })
-    .click();
+  await getButton(device, 'detail.restock.save').click();
 
   await waitUntil(
     async () => (await fetchFirstPacket(account)).status === 'inStock',

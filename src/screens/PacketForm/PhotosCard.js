@@ -33,7 +33,11 @@ const PhotosCard = ({ wasRead, photos, rawText, onPhotoChange }) => {
       >
         <View style={[styles.thumbnail, THUMBNAIL_SHAPE]}>
           {uri ? (
-            <Image alt="" source={{ uri }} style={THUMBNAIL_SHAPE} />
+            <Image
+              accessibilityLabel=""
+              source={{ uri }}
+              style={THUMBNAIL_SHAPE}
+            />
           ) : (
             <Icon name="camera-outline" color="textSecondary" />
           )}

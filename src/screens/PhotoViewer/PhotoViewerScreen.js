@@ -34,7 +34,7 @@ const PhotoViewerScreen = ({ route }) => {
       <View collapsable={false} style={styles.fill}>
         <Animated.View style={[styles.fill, { transform }]}>
           <Image
-            alt={t(`scan.photo.${side}`)}
+            accessibilityLabel={t(`scan.photo.${side}`)}
             source={{ uri }}
             contentFit="contain"
             allowDownscaling={false}

@@ -32,7 +32,7 @@ const PacketFrame = ({ side, photoUri, isReading }) => {
         <View style={[styles.frame, Boolean(photoUri) && styles.filledFrame]}>
           {photoUri && (
             <Image
-              alt={t(`scan.photo.${side}`)}
+              accessibilityLabel={t(`scan.photo.${side}`)}
               source={{ uri: photoUri }}
               contentFit="contain"
               style={styles.photo}
