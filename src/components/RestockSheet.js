@@ -85,7 +85,7 @@ const RestockSheet = ({
   return (
     <Sheet
       isVisible={isVisible}
-      title={t('detail.restock.title', { title: packet.name })}
+      title={t('detail.restock.action')}
       isDirty={dateText !== initialText}
       footer={<Button label={t('detail.restock.save')} onPress={handleSave} />}
       onClose={onClose}

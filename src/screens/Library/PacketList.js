@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import RecyclingList from '../../components/RecyclingList';
 import SyncRefreshControl from '../../components/SyncRefreshControl';
 import { setPreferences } from '../../store';
 import { selectSortOrder } from '../../store/librarySelectors';
@@ -13,9 +13,6 @@ import { SPACING } from '../../theme';
 import LibraryFilters from './LibraryFilters';
 import PacketRow from './PacketRow';
 import { SCAN_BUTTON_CLEARANCE } from './ScanButton';
-
-// By default the list follows its top row to wherever a filter moves it.
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 const getPacketId = packet => packet.id;
 
@@ -46,7 +43,7 @@ const PacketList = ({ packets, query, type, onQueryChange, onTypeChange }) => {
   };
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={packets}
       keyExtractor={getPacketId}
@@ -76,7 +73,6 @@ const PacketList = ({ packets, query, type, onQueryChange, onTypeChange }) => {
       refreshControl={<SyncRefreshControl />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={styles.content}
     />
   );

@@ -58,7 +58,7 @@ const DetailSheets = ({ packet, planCount, openSheet, onOpenSheetChange }) => {
   return (
     <>
       <ActionsSheet
-        title={packet.name}
+        title={t('detail.more')}
         actions={actions}
         isVisible={openSheet === 'actions'}
         onClose={closeSheet}

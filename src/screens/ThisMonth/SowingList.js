@@ -1,8 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import RecyclingList from '../../components/RecyclingList';
 import SectionHeader from '../../components/SectionHeader';
 import SyncRefreshControl from '../../components/SyncRefreshControl';
 import { SPACING } from '../../theme';
@@ -10,9 +10,6 @@ import { MONTH_FIELD_BY_WINDOW } from '../../utils/packets';
 import SowingRow from './SowingRow';
 
 const ICON_BY_METHOD = { indoor: 'home', outdoor: 'sunny' };
-
-// By default the list follows its top row to wherever another month has it.
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 const SowingList = ({ rows, yearMonth }) => {
   const { t } = useTranslation();
@@ -42,14 +39,13 @@ const SowingList = ({ rows, yearMonth }) => {
     );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={renderItem}
       refreshControl={<SyncRefreshControl />}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={styles.content}
     />
   );

@@ -47,7 +47,6 @@ export default {
   },
   restock: {
     action: 'Auffüllen',
-    title: '{{title}} auffüllen',
     isFreshSeed: 'Das ist frisches Saatgut',
     replacesDates:
       'Haltbarkeit, Abfülljahr und Keimprobe des alten Saatguts werden gelöscht. Notizen und Aussaaten bleiben.',

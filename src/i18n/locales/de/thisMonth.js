@@ -1,11 +1,11 @@
 export default {
-  subtitle_one: '{{count}} Tütchen aus deinem Vorrat zu säen',
-  subtitle_other: '{{count}} Tütchen aus deinem Vorrat zu säen',
-  emptySubtitle: 'Was du aus deinem Vorrat säen kannst',
+  subtitle_one: '{{count}} Tütchen zu säen',
+  subtitle_other: '{{count}} Tütchen zu säen',
+  emptySubtitle: 'Säen aus deinem Vorrat',
   returnToCurrent: 'Zurück zu diesem Monat',
   planIt: 'Planen',
   planLabel: 'Planen: {{title}}, {{method}}',
-  lastMonth: 'Letzter Aussaatmonat',
+  lastMonth: 'Letzter Monat',
   until: 'Bis {{month}}',
   allYear: 'Ganzjährig',
   planned: {

@@ -47,7 +47,6 @@ export default {
   },
   restock: {
     action: 'Restock',
-    title: 'Restock {{title}}',
     isFreshSeed: 'This is fresh seed',
     replacesDates:
       'The old seed’s best-before date, year packed and germination test are cleared. Notes and plans stay.',

@@ -48,7 +48,6 @@ export default {
   },
   restock: {
     action: 'Regarnir',
-    title: 'Regarnir {{title}}',
     isFreshSeed: 'Ce sont des graines fraîches',
     replacesDates:
       'La date limite, l’année d’ensachage et le test de germination des anciennes graines sont effacés. Les notes et les semis restent.',

@@ -48,7 +48,6 @@ export default {
   },
   restock: {
     action: 'Aanvullen',
-    title: '{{title}} aanvullen',
     isFreshSeed: 'Dit is vers zaad',
     replacesDates:
       'De houdbaarheid, het verpakkingsjaar en de kiemproef van het oude zaad worden gewist. Notities en zaaimomenten blijven.',
