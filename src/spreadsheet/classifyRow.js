@@ -1,7 +1,7 @@
 import { readBoolean } from './cells/choiceCells';
 import { isPlaceholder, isPunctuation } from './cells/readCell';
 import { namesCrop } from './findTable';
-import { countCells, getCell } from './rows';
+import { countCells, getCell, repeatsHeader } from './rows';
 import {
   findConcept,
   normalizeWords,
@@ -19,13 +19,6 @@ export const readHeadingType = text => {
     ? null
     : findConcept(TYPE_TERMS, words);
 };
-
-// Each section may repeat the header, with its own name in the first cell.
-const repeatsHeader = (row, headerRow) =>
-  headerRow !== null &&
-  headerRow.cells.filter((cell, index) => cell && cell === getCell(row, index))
-    .length >
-    countCells(headerRow) / 2;
 
 const isRule = row => row.cells.every(cell => /^[-–—=_*`~#.]*$/.test(cell));
 

@@ -17,3 +17,10 @@ export const countCells = row => row.cells.filter(Boolean).length;
 export const getColumnLetter = columnIndex =>
   (columnIndex >= 26 ? getColumnLetter(Math.floor(columnIndex / 26) - 1) : '') +
   String.fromCharCode(65 + (columnIndex % 26));
+
+// Each section may repeat the header, with its own name in the first cell.
+export const repeatsHeader = (row, headerRow) =>
+  headerRow !== null &&
+  headerRow.cells.filter((cell, index) => cell && cell === getCell(row, index))
+    .length >
+    countCells(headerRow) / 2;

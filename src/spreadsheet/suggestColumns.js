@@ -3,7 +3,7 @@ import { isPlaceholder, MONTH_FIELDS, readCell } from './cells/readCell';
 import { mapColumn } from './columnOptions';
 import { describeHeader } from './describeHeader';
 import { namesCrop } from './findTable';
-import { getCell } from './rows';
+import { getCell, repeatsHeader } from './rows';
 import { detectLanguage } from './vocabulary';
 
 const SAMPLE_COUNT = 40;
@@ -17,7 +17,8 @@ const SOWING_FIELDS = ['sowingMonths', 'sowIndoorMonths', 'sowOutdoorMonths'];
 export const isRepeatableField = field =>
   field === 'notes' || MONTH_FIELDS.includes(field);
 
-const createColumns = ({ headers, months, rows }) => {
+const createColumns = ({ headers, headerRow, months, rows }) => {
+  const dataRows = rows.filter(row => !repeatsHeader(row, headerRow));
   const language = detectLanguage(headers.filter((_, index) => !months[index]));
   const columnCount = rows.reduce(
     (count, row) => Math.max(count, row.cells.length),
@@ -26,8 +27,8 @@ const createColumns = ({ headers, months, rows }) => {
   return Array.from({ length: columnCount }, (_, index) => {
     const header = (headers[index] ?? '').replace(/\s+/g, ' ');
     const { unit, ...description } = describeHeader(header);
-    const cells = new Set(rows.map(row => getCell(row, index)));
-    const distinctCells = [...cells].filter(cell => cell && cell !== header);
+    const cells = new Set(dataRows.map(row => getCell(row, index)));
+    const distinctCells = [...cells].filter(Boolean);
     return {
       ...description,
       index,

@@ -106,6 +106,12 @@ test('packets that were sorted above the header are kept', async () => {
   expect(packets).toMatchObject([{ variety: 'Lyon' }, { name: 'Pea' }]);
 });
 
+test('a value that equals its header is still a value', async () => {
+  const { packets } = await parseLines(['Name,Brand,Box', 'Name,Tomato,1']);
+
+  expect(packets).toMatchObject([{ name: 'Name', brand: 'Tomato' }]);
+});
+
 test('a table without names gives an error and no packets', async () => {
   const result = await parseLines(['Date,Amount', '2027-01-04,12.50']);
 

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
+import RecyclingList from '../../components/RecyclingList';
 import { SPACING } from '../../theme';
 import PreviewHeader from './PreviewHeader';
 import PreviewRow from './PreviewRow';
@@ -35,7 +35,7 @@ const PreviewStep = ({ flow }) => {
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         {...listProps}
         getItemType={() => view}
         ListHeaderComponent={
