@@ -1,9 +1,8 @@
 // Scores the packet parser on test/fixtures/packets, and exits with status 1 when a
 // score is below its floor in floors.json. `--errors` also lists each wrong field.
 import { readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
-import { build } from 'esbuild';
+import { importAppModule } from './importAppModule.mjs';
 
 const ROOT_URL = new URL('../', import.meta.url);
 const INPUT_NAMES = { clean: 'exact', ocr: 'recognized' };
@@ -11,24 +10,10 @@ const INPUT_NAMES = { clean: 'exact', ocr: 'recognized' };
 const readFixture = fileName =>
   readFileSync(new URL(`test/fixtures/packets/${fileName}`, ROOT_URL), 'utf8');
 
-// Node cannot import the app's modules, whose imports have no file extension.
-const importScoring = async () => {
-  const { outputFiles } = await build({
-    stdin: {
-      contents: `export * from './test/parser/scoring'; export * from './test/parser/distortions';`,
-      resolveDir: fileURLToPath(ROOT_URL),
-    },
-    bundle: true,
-    format: 'esm',
-    write: false,
-  });
-  return import(
-    `data:text/javascript;base64,${Buffer.from(outputFiles[0].contents).toString('base64')}`
-  );
-};
-
 const { comparePacket, distortPacket, DISTORTIONS, getAccuracy, getScores } =
-  await importScoring();
+  await importAppModule(
+    `export * from './test/parser/scoring'; export * from './test/parser/distortions';`,
+  );
 const { values: options } = parseArgs({
   options: { errors: { type: 'boolean' } },
 });
