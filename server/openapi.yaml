@@ -8,7 +8,8 @@ info:
 
 x-limits:
   batchChangeCount: &batchChangeCount 500
-  pageRowCount: 1000
+  # Holds two pushed batches and what other devices changed meanwhile.
+  pageRowCount: 1500
   accountPacketCount: 20000
   accountPlanCount: 50000
   accountMediaByteCount: 10737418240

@@ -45,6 +45,22 @@ test('1,000 queued packets take three requests', async () => {
   expect((await openSyncedApp(app.email)).select(selectPacketCount)).toBe(1000);
 });
 
+test('1,000 queued packets take three requests beside other changes', async () => {
+  const { app, packetId } = await openAppWithPacket();
+  await app.dispatch(updatePacket(packetId, { notes: 'Soak first' }));
+  const otherApp = await openSyncedApp(app.email);
+  otherApp.dispatch(createPackets(Array(1000).fill({ name: 'Radish' })));
+  await app.sync();
+
+  await otherApp.sync();
+
+  expect(otherApp.proxy.labels).toEqual([
+    'POST /sync',
+    'POST /sync',
+    'GET /sync',
+  ]);
+});
+
 test('concurrent calls share one sync', async () => {
   const { app } = await openAppWithPacket();
 
