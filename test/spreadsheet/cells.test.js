@@ -53,7 +53,7 @@ test.each([
   ['Sow', 'Mar-Foo', 'unreadable'],
   ['Sow indoors (weeks)', '6-8', 'unreadable'],
   ['Sow indoors', 'Mar 15, 2 weeks before last frost', 'unreadable'],
-  ['Weeks before last frost', '10 days', 'unreadable'],
+  ['Indoors (weeks before frost)', '10 days', 'unreadable'],
   ['Best before', '31/02/2028', 'unreadable'],
   ['Best before', '03/04/2028', 'ambiguousDate'],
   ['Row spacing (mm)', '1,000', 'ambiguousNumber'],

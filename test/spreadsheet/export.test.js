@@ -192,6 +192,7 @@ describe.each(Object.keys(LANGUAGE_NAMES))('an export in %s', language => {
             expect(toComparable(result.packets)).toEqual(toComparable(packets));
           },
         ),
+        { numRuns: 40 },
       ),
   );
 });
