@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { zLongText } from '../../api/generated';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -15,6 +15,7 @@ const NotesCard = ({ notes, draft, isEditing, onEditingChange }) => {
   const colors = useColors();
   const styles = useStyles();
   const [text, setText] = useState(notes ?? '');
+  const placeholder = t('detail.notes.placeholder');
 
   // An edit from elsewhere never replaces text that is still unsaved.
   useEffect(() => {
@@ -35,18 +36,23 @@ const NotesCard = ({ notes, draft, isEditing, onEditingChange }) => {
 
   return (
     <Card style={[styles.card, isEditing && styles.editingCard]}>
-      <TextInput
-        multiline
-        aria-label={t('common.field.notes')}
-        placeholder={t('detail.notes.placeholder')}
-        placeholderTextColor={colors.textMuted}
-        maxLength={MAX_LENGTH}
-        value={text}
-        onChangeText={handleChangeText}
-        onFocus={() => onEditingChange(true)}
-        onBlur={handleBlur}
-        style={[styles.input, isEditing && styles.editingInput]}
-      />
+      <View style={[styles.frame, isEditing && styles.editingFrame]}>
+        <Text aria-hidden style={[styles.text, styles.sizer]}>
+          {`${text || placeholder} `}
+        </Text>
+        <TextInput
+          multiline
+          aria-label={t('common.field.notes')}
+          placeholder={placeholder}
+          placeholderTextColor={colors.textMuted}
+          maxLength={MAX_LENGTH}
+          value={text}
+          onChangeText={handleChangeText}
+          onFocus={() => onEditingChange(true)}
+          onBlur={handleBlur}
+          style={[StyleSheet.absoluteFill, styles.text]}
+        />
+      </View>
       {isEditing && (
         <AppText variant="caption" color="textSecondary" style={styles.hint}>
           {text.length < LENGTH_WARNING_THRESHOLD
@@ -65,16 +71,18 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     card: { gap: 0, padding: 0 },
     editingCard: { borderColor: colors.accent },
-    input: {
-      minHeight: 104,
+    frame: { minHeight: 104, overflow: 'hidden' },
+    // Long notes scroll inside the space above the keyboard.
+    editingFrame: { maxHeight: 140 },
+    text: {
       padding: SPACING.card,
       paddingTop: SPACING.card,
       fontSize: 16,
       color: colors.text,
       textAlignVertical: 'top',
     },
-    // Long notes scroll inside the space above the keyboard.
-    editingInput: { maxHeight: 140 },
+    // An invisible copy gives the input the height of its text or placeholder.
+    sizer: { opacity: 0 },
     hint: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
   }),
 );
