@@ -70,3 +70,12 @@ textarea {
   aspect-ratio: 1;
   object-fit: contain;
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. The browser navigators remove
+ * it, and a list that measures its rows as empty then mounts all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
