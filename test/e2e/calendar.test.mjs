@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import ICAL from 'ical.js';
 import { setUpHarness, waitUntil } from './harness/index.mjs';
 
@@ -171,17 +171,33 @@ test('the shared file keeps the date west of UTC', async () => {
   assert.equal(event.startDate.toString(), '2027-03-16');
 });
 
-test('the season list renders only the visible part of 1,000 packets', async () => {
-  const { page } = await openCalendar({
-    packets: Array.from({ length: 1000 }, (_, index) => ({
-      ...CARROT,
-      variety: `No. ${index}`,
-    })),
+describe('with 1,000 packets', () => {
+  const packets = Array.from({ length: 1000 }, (_, index) => ({
+    ...CARROT,
+    variety: `No. ${index}`,
+  }));
+
+  const countSeasonRows = async page => {
+    const rows = page.getByRole('button', { name: /^Carrot No\. \d+\. Sow/ });
+    await rows.first().waitFor();
+    return rows.count();
+  };
+
+  test('the season list renders only its visible part', async () => {
+    const { page } = await openCalendar({ packets });
+
+    await press(page, 'Season', 'radio');
+
+    assert.ok((await countSeasonRows(page)) < 40);
   });
 
-  await press(page, 'Season', 'radio');
+  test('the season list stays virtualized after planning them all', async () => {
+    const { page } = await openCalendar({ packets });
+    await press(page, 'Season', 'radio');
 
-  const rows = page.getByRole('button', { name: /^Carrot No\. \d+\. Sow/ });
-  await rows.first().waitFor();
-  assert.ok((await rows.count()) < 40);
+    await press(page, 'Plan my season');
+    await press(page, 'Save 1000 sowings');
+
+    assert.ok((await countSeasonRows(page)) < 40);
+  });
 });

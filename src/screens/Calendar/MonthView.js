@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import RecyclingList from '../../components/RecyclingList';
 import { useFormatters } from '../../context/FormattersProvider';
 import { useToday } from '../../context/TodayProvider';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { buildMonthRows } from '../../planning/calendarRows';
 import RemindersOffBanner from '../../reminders/RemindersOffBanner';
 import { selectPacketsByName } from '../../store/librarySelectors';
@@ -19,10 +20,11 @@ const MonthView = ({ yearMonth, dateRange, onChange }) => {
   const { formatMonth } = useFormatters();
   const plansByDate = useSelector(selectPlansByDate);
   const packets = useSelector(selectPacketsByName);
-  const rows = useMemo(
+  const latestRows = useMemo(
     () => buildMonthRows({ plansByDate, packets, yearMonth, today }),
     [packets, plansByDate, today, yearMonth],
   );
+  const rows = useValueWhileFocused(latestRows, []);
   const axis = useMemo(() => createYearAxis(yearMonth), [yearMonth]);
   const monthName = formatMonth(getMonth(yearMonth));
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import RecyclingList from '../../components/RecyclingList';
 import NoStockState from '../../components/plans/NoStockState';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { buildSeasonRows } from '../../planning/calendarRows';
 import { selectAllPlans } from '../../store';
 import { selectPacketsByName } from '../../store/librarySelectors';
@@ -20,13 +21,14 @@ const SeasonView = ({ year, dateRange, onChange }) => {
   const layout = useWindowLayout();
   const plans = useSelector(selectAllPlans);
   const packets = useSelector(selectPacketsByName);
-  const rows = useMemo(
+  const latestRows = useMemo(
     () => buildSeasonRows({ plans, packets, year }),
     [packets, plans, year],
   );
+  const rows = useValueWhileFocused(latestRows, []);
   const axis = useMemo(() => createYearAxis(buildDate(year, 1, 1)), [year]);
 
-  if (rows.length === 0 && plans.length === 0) {
+  if (latestRows.length === 0 && plans.length === 0) {
     return <NoStockState />;
   }
   return (
