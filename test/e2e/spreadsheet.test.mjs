@@ -26,6 +26,18 @@ test('a 300-row list imported offline reaches a second device', async () => {
   await page.getByText(/^300 packets/).waitFor();
 });
 
+test('the Library mounts only its visible rows after an import', async () => {
+  const account = await harness.createAccount({});
+  const device = await harness.openDevice({ account });
+  await importSpreadsheet(device, createSeedListFile(300), 300);
+
+  await getButton(device, 'spreadsheet.openLibrary').click();
+
+  const varieties = device.page.getByText(/^Trial \d+$/);
+  await varieties.first().waitFor();
+  assert.ok((await varieties.count()) < 50);
+});
+
 test('Undo also removes imported packets that have synced', async () => {
   const account = await harness.createAccount({ packets: [{ name: 'Dill' }] });
   const device = await harness.openDevice({ account });
