@@ -6,6 +6,7 @@ import {
   useState,
 } from 'react';
 import { View } from 'react-native';
+import { getFrameCrop } from '../../src/utils/photoCrop';
 import { encodeImage } from '../browserFiles';
 import { loadSamplePhotos } from '../samplePhotos';
 
@@ -65,13 +66,24 @@ const CameraPreview = ({ ref, style, onReady, onError }) => {
   }, []);
 
   useImperativeHandle(ref, () => ({
-    takePhoto: async () => {
+    takePhoto: async framing => {
       if (sampleUri) {
         sampleIndex += 1;
         setSampleUri(await loadCurrentSampleUri());
         return sampleUri;
       }
-      const bitmap = await createImageBitmap(videoRef.current);
+      const picture = await createImageBitmap(videoRef.current);
+      const { originX, originY, width, height } = getFrameCrop(
+        picture,
+        framing,
+      );
+      const bitmap = await createImageBitmap(
+        picture,
+        originX,
+        originY,
+        width,
+        height,
+      );
       return URL.createObjectURL(
         await encodeImage(bitmap, { type: 'image/jpeg' }),
       );
@@ -98,7 +110,7 @@ const styles = {
   },
   sample: {
     position: 'absolute',
-    top: '18%',
+    top: '22%',
     left: '16%',
     width: '68%',
     height: '56%',

@@ -21,7 +21,10 @@ export const createFakeCamera = () => {
     const initialCallbacks = useRef({ onReady, onError });
 
     useImperativeHandle(ref, () => ({
-      takePhoto: async () => {
+      takePhoto: async ({ previewSize, frameSize }) => {
+        if (!(frameSize.width > 0 && frameSize.width <= previewSize.width)) {
+          throw new Error('frameSize must lie inside previewSize');
+        }
         if (mountError || !state.isMounted) {
           throw new Error('takePhoto requires a mounted, ready camera');
         }

@@ -1,9 +1,16 @@
 import { render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { File } from 'expo-file-system';
 import { createRef } from 'react';
 import { camera } from '../../src/services/camera';
+import { writeFile } from './helpers/files';
+
+jest.mock('expo-image-manipulator', () =>
+  require('./helpers/imageManipulator'),
+);
 
 const { Preview } = camera;
+const PICTURE_URI = 'file:///mock/cache/picture.jpg';
 
 const renderPreview = props => {
   const ref = createRef();
@@ -12,13 +19,30 @@ const renderPreview = props => {
   return { preview: ref.current, view };
 };
 
-test('takePhoto returns the uri of the picture', async () => {
+const takeFramedPhoto = () => {
   const { preview, view } = renderPreview();
-  jest
-    .spyOn(view.instance, 'takePictureAsync')
-    .mockResolvedValue({ uri: 'file:///cache/a.jpg', width: 3, height: 4 });
+  const picture = { uri: PICTURE_URI, width: 3000, height: 4000 };
+  writeFile(PICTURE_URI, JSON.stringify(picture));
+  jest.spyOn(view.instance, 'takePictureAsync').mockResolvedValue(picture);
+  return preview.takePhoto({
+    previewSize: { width: 400, height: 800 },
+    frameSize: { width: 300, height: 400 },
+  });
+};
 
-  expect(await preview.takePhoto()).toBe('file:///cache/a.jpg');
+test('takePhoto returns the picture cropped to the frame', async () => {
+  const file = new File(await takeFramedPhoto());
+
+  expect(JSON.parse(await file.text())).toMatchObject({
+    width: 1725,
+    height: 2300,
+  });
+});
+
+test('takePhoto deletes the uncropped picture', async () => {
+  await takeFramedPhoto();
+
+  expect(new File(PICTURE_URI).exists).toBe(false);
 });
 
 test('takePhoto rejects after the preview has unmounted', async () => {

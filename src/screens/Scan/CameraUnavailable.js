@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import { useServices } from '../../context/ServicesProvider';
+import { RADIUS } from '../../theme';
 
 /** `cameraStatus` is 'denied' or 'unavailable'. */
 const CameraUnavailable = ({
@@ -21,7 +22,10 @@ const CameraUnavailable = ({
     permissions.openSettings('application').catch(crashReporter.recordError);
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
       <Card>
         <EmptyState
           icon="camera-outline"
@@ -51,6 +55,7 @@ const CameraUnavailable = ({
 };
 
 const styles = StyleSheet.create({
+  scrollView: { borderRadius: RADIUS.card },
   content: { flexGrow: 1, justifyContent: 'center' },
 });
 

@@ -1,33 +1,20 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { HEIGHT_PER_WIDTH } from '../../components/DrawnPacket';
 import { createStylesHook, useColors } from '../../theme';
 
-const MAX_WIDTH_SHARE = 0.86;
 const FRAME_RADIUS = 24;
 // Wider than any screen, so that the border dims everything around the frame.
 const MASK_WIDTH = 1000;
 
 /** The packet-shaped opening over the camera, or the photo that was taken. */
-const PacketFrame = ({ side, photoUri, isReading }) => {
+const PacketFrame = ({ size, side, photoUri, isReading }) => {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
-
-  const handleLayout = ({ nativeEvent: { layout } }) =>
-    setWidth(
-      Math.min(
-        layout.width * MAX_WIDTH_SHARE,
-        layout.height / HEIGHT_PER_WIDTH,
-      ),
-    );
-
   return (
-    <View onLayout={handleLayout} style={styles.area}>
-      <View style={{ width, height: width * HEIGHT_PER_WIDTH }}>
+    <View style={[StyleSheet.absoluteFill, styles.area]}>
+      <View style={size}>
         <View style={[styles.mask, Boolean(photoUri) && styles.opaqueMask]} />
         <View style={[styles.frame, Boolean(photoUri) && styles.filledFrame]}>
           {photoUri && (
@@ -56,7 +43,6 @@ const PacketFrame = ({ side, photoUri, isReading }) => {
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     area: {
-      flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
       pointerEvents: 'none',

@@ -44,7 +44,8 @@ const ScanNotice = ({ savedTitle, ...scanState }) => {
 
 const styles = StyleSheet.create({
   notice: {
-    minHeight: 56,
+    minHeight: 64,
+    paddingBottom: SPACING.small,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.small,

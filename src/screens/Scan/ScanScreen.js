@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import CameraScreenLayout from '../../components/CameraScreenLayout';
 import IconButton from '../../components/IconButton';
 import { useServices } from '../../context/ServicesProvider';
@@ -12,12 +12,14 @@ import PacketFrame from './PacketFrame';
 import ScanControls from './ScanControls';
 import ScanNotice from './ScanNotice';
 import { useCameraStatus } from './useCameraStatus';
+import { useFraming } from './useFraming';
 import { usePacketScan } from './usePacketScan';
 
 const ScanScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { camera, photoPicker, crashReporter } = useServices();
   const isFocused = useIsFocused();
+  const framing = useFraming();
   const previewRef = useRef(null);
   const { cameraStatus, reportCameraError } = useCameraStatus();
   const { photoUris, setPhoto, readFields } = usePacketScan();
@@ -63,14 +65,24 @@ const ScanScreen = ({ navigation, route }) => {
     }
   };
 
-  const preview = hasCamera && isFocused && (
-    <camera.Preview
-      ref={previewRef}
-      isTorchOn={isTorchOn && !photoUri}
-      onReady={() => setIsCameraReady(true)}
-      onError={reportCameraError}
-      style={StyleSheet.absoluteFill}
-    />
+  const viewfinder = (
+    <>
+      {hasCamera && isFocused && (
+        <camera.Preview
+          ref={previewRef}
+          isTorchOn={isTorchOn && !photoUri}
+          onReady={() => setIsCameraReady(true)}
+          onError={reportCameraError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <PacketFrame
+        size={framing.frameSize}
+        side={side}
+        photoUri={photoUri}
+        isReading={isReading}
+      />
+    </>
   );
 
   const torchButton = hasCamera && !photoUri && (
@@ -86,7 +98,7 @@ const ScanScreen = ({ navigation, route }) => {
 
   return (
     <CameraScreenLayout
-      background={preview}
+      background={!needsExplanation && viewfinder}
       sides={needsExplanation || isReading ? [] : PACKET_SIDES}
       side={side}
       onSideChange={setSide}
@@ -100,8 +112,7 @@ const ScanScreen = ({ navigation, route }) => {
           onAddManually={addManually}
         />
       ) : (
-        <>
-          <PacketFrame side={side} photoUri={photoUri} isReading={isReading} />
+        <View>
           <ScanNotice
             side={side}
             activity={activity}
@@ -115,13 +126,15 @@ const ScanScreen = ({ navigation, route }) => {
             hasFrontPhoto={Boolean(photoUris.front)}
             canCapture={isCameraReady && activity !== 'capturing'}
             isReading={isReading}
-            onCapture={() => addPhoto(() => previewRef.current.takePhoto())}
+            onCapture={() =>
+              addPhoto(() => previewRef.current.takePhoto(framing))
+            }
             onChoosePhoto={choosePhoto}
             onRetake={() => setPhoto(side, null)}
             onRead={openReview}
             onAddManually={addManually}
           />
-        </>
+        </View>
       )}
     </CameraScreenLayout>
   );

@@ -35,7 +35,7 @@ export const installFakeWebcam = initialPhotoBase64 => {
     const left = (canvas.width - image.width) / 2;
     context.fillStyle = '#4a3f2e';
     context.fillRect(0, 0, canvas.width, canvas.height);
-    context.drawImage(image, left, canvas.height * 0.44 - image.height / 2);
+    context.drawImage(image, left, (canvas.height - image.height) / 2);
   };
   window.showPhoto = async base64 => {
     image.src = `data:image/jpeg;base64,${base64}`;

@@ -27,16 +27,35 @@ const createImage = ({ width, height }) =>
     },
   });
 
+const cropSize = (size, rectangle) => {
+  if (!rectangle) {
+    return size;
+  }
+  const { originX, originY, width, height } = rectangle;
+  if (!(originX + width <= size.width && originY + height <= size.height)) {
+    throw new Error('The crop rectangle must lie inside the image');
+  }
+  return { width, height };
+};
+
 export const ImageManipulator = {
   manipulate: uri => {
     let targetSize = {};
+    let cropRectangle = null;
     const context = retainObject({
+      crop: rectangle => {
+        cropRectangle = rectangle;
+        return context;
+      },
       resize: size => {
         targetSize = size;
         return context;
       },
       renderAsync: async () => {
-        const { width, height } = JSON.parse(await new File(uri).text());
+        const { width, height } = cropSize(
+          JSON.parse(await new File(uri).text()),
+          cropRectangle,
+        );
         const scale =
           targetSize.width / width || targetSize.height / height || 1;
         return createImage({ width: width * scale, height: height * scale });
