@@ -51,7 +51,6 @@ test('frost dates given in Review fill the months of a US packet', async () => {
   await device.page
     .getByRole('button', { name: /^First autumn frost/ })
     .click();
-  await getButton(device, 'form.frost.save').click();
   await getButton(device, 'form.save').click();
 
   const packet = await fetchFirstPacket(account);

@@ -42,7 +42,6 @@ describe('frost dates', () => {
 
     await pressButton('Last spring frost, Not set');
     pickDateOrTime('2027-05-15');
-    await pressButton('Use these dates');
 
     expect(getCheckedMonths('Sow indoors')).toEqual(['March', 'April']);
   });

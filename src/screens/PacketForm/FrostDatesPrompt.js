@@ -16,10 +16,7 @@ import {
 } from '../../store';
 import { usePacketFormContext } from './PacketFormContext';
 
-const lacksFrostDate = (frostWindows, frostDates) =>
-  frostWindows.some(({ frostDateType }) => !frostDates[`${frostDateType}Date`]);
-
-/** Asks for the frost dates that this packet needs, until the grower answers. */
+/** Asks for the frost dates that this packet needs, and saves each at once. */
 const FrostDatesPrompt = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -27,19 +24,29 @@ const FrostDatesPrompt = () => {
   const frostWindows = useWatch({ control, name: 'frostWindows' });
   const { lastFrostDate, firstFrostDate } = useSelector(selectSettings);
   const { hasDeclinedFrostDates } = useSelector(selectPreferences);
-  const [draft, setDraft] = useState(null);
-  const storedDates = { lastFrostDate, firstFrostDate };
-  const frostDates = draft ?? storedDates;
+  const frostDates = { lastFrostDate, firstFrostDate };
+  const lacksFrostDate = frostWindows.some(
+    ({ frostDateType }) => !frostDates[`${frostDateType}Date`],
+  );
+  // Once shown, the card stays, so that a date can still be corrected.
+  const [isShown, setIsShown] = useState(
+    lacksFrostDate && !hasDeclinedFrostDates,
+  );
 
-  if (hasDeclinedFrostDates || !lacksFrostDate(frostWindows, storedDates)) {
+  if (!isShown) {
     return null;
   }
 
-  const saveFrostDates = () => {
-    dispatch(updateSettings(frostDates));
-    Object.entries(getMonthsFromFrostWindows(frostWindows, frostDates)).forEach(
+  const saveFrostDates = nextDates => {
+    dispatch(updateSettings(nextDates));
+    Object.entries(getMonthsFromFrostWindows(frostWindows, nextDates)).forEach(
       ([name, months]) => setValue(name, months),
     );
+  };
+
+  const declineFrostDates = () => {
+    dispatch(setPreferences({ hasDeclinedFrostDates: true }));
+    setIsShown(false);
   };
 
   return (
@@ -50,19 +57,14 @@ const FrostDatesPrompt = () => {
         title={t('form.frost.title')}
       />
       <AppText color="textSecondary">{t('form.frost.message')}</AppText>
-      <FrostDateFields frostDates={frostDates} onChange={setDraft} />
-      <Button
-        label={t('form.frost.save')}
-        isDisabled={lacksFrostDate(frostWindows, frostDates)}
-        onPress={saveFrostDates}
-      />
-      <Button
-        variant="text"
-        label={t('form.frost.decline')}
-        onPress={() =>
-          dispatch(setPreferences({ hasDeclinedFrostDates: true }))
-        }
-      />
+      <FrostDateFields frostDates={frostDates} onChange={saveFrostDates} />
+      {lacksFrostDate && (
+        <Button
+          variant="text"
+          label={t('form.frost.decline')}
+          onPress={declineFrostDates}
+        />
+      )}
     </Card>
   );
 };

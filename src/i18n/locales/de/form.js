@@ -41,7 +41,6 @@ export default {
     title: 'Wann gibt es bei dir Frost?',
     message:
       'Dieses Tütchen rechnet ab dem Frost. Gib einmal die üblichen Termine für deinen Garten ein, dann bekommt jedes solche Tütchen seine Monate.',
-    save: 'Termine übernehmen',
     decline: 'Später in den Einstellungen',
   },
   suggestion: {

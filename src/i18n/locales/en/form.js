@@ -41,7 +41,6 @@ export default {
     title: 'When do you get frost?',
     message:
       'This packet counts from the frost. Enter your garden’s usual dates once, and every such packet gets its months.',
-    save: 'Use these dates',
     decline: 'Later, in Settings',
   },
   suggestion: {

@@ -41,7 +41,6 @@ export default {
     title: 'Quand gèle-t-il chez vous ?',
     message:
       'Ce sachet compte à partir des gelées. Saisissez une fois les dates habituelles de votre jardin et chaque sachet de ce type aura ses mois.',
-    save: 'Utiliser ces dates',
     decline: 'Plus tard, dans les réglages',
   },
   suggestion: {

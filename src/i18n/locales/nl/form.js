@@ -41,7 +41,6 @@ export default {
     title: 'Wanneer vriest het bij jou?',
     message:
       'Dit zakje rekent vanaf de vorst. Vul één keer de gebruikelijke data voor je tuin in, dan krijgt elk zo’n zakje zijn maanden.',
-    save: 'Deze data gebruiken',
     decline: 'Later, bij Instellingen',
   },
   suggestion: {
