@@ -1,5 +1,5 @@
-// Writes src/api/generated.js from server/openapi.yaml.
-// With --check, writes nothing and exits with 1 when that file is stale.
+// Writes src/api/generated.js and generatedLimits.js from server/openapi.yaml.
+// With --check, writes nothing and exits with 1 when one of them is stale.
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -12,11 +12,10 @@ import prettier from 'prettier';
 const CONTRACT_PATH = fileURLToPath(
   new URL('../server/openapi.yaml', import.meta.url),
 );
-const OUTPUT_PATH = fileURLToPath(
-  new URL('../src/api/generated.js', import.meta.url),
-);
-const HEADER = `// Generated from server/openapi.yaml by \`npm run generate:api\`. Do not edit.
-/* eslint-disable no-control-regex */`;
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../src/api', import.meta.url));
+const NOTICE =
+  '// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.';
+const HEADER = `${NOTICE}\n/* eslint-disable no-control-regex */`;
 
 const generateSchemas = async () => {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sowshelf-api-'));
@@ -41,26 +40,34 @@ const generateSchemas = async () => {
   }
 };
 
-const generateSource = async () => {
+// The limits have their own file, so that sync starts without loading zod.
+const generateSources = async () => {
   const contract = yaml.load(await readFile(CONTRACT_PATH, 'utf8'));
   const typedefs = Object.keys(contract.components.schemas).map(
     name => `/** @typedef {z.infer<typeof z${name}>} ${name} */`,
   );
-  const source = [
-    await generateSchemas(),
-    `export const API_LIMITS = ${JSON.stringify(contract['x-limits'])};\n`,
-    ...typedefs,
-  ].join('\n');
-  const prettierOptions = await prettier.resolveConfig(OUTPUT_PATH);
-  return prettier.format(source, { ...prettierOptions, filepath: OUTPUT_PATH });
+  const limits = JSON.stringify(contract['x-limits']);
+  return {
+    'generated.js': [await generateSchemas(), ...typedefs].join('\n'),
+    'generatedLimits.js': `${NOTICE}\n\nexport const API_LIMITS = ${limits};`,
+  };
 };
 
 const { values } = parseArgs({ options: { check: { type: 'boolean' } } });
-const source = await generateSource();
 
-if (!values.check) {
-  await writeFile(OUTPUT_PATH, source);
-} else if (source !== (await readFile(OUTPUT_PATH, 'utf8'))) {
-  console.error('src/api/generated.js is stale. Run `npm run generate:api`.');
-  process.exitCode = 1;
+for (const [fileName, rawSource] of Object.entries(await generateSources())) {
+  const filepath = path.join(OUTPUT_DIRECTORY, fileName);
+  const prettierOptions = await prettier.resolveConfig(filepath);
+  const source = await prettier.format(rawSource, {
+    ...prettierOptions,
+    filepath,
+  });
+  if (!values.check) {
+    await writeFile(filepath, source);
+  } else if (source !== (await readFile(filepath, 'utf8'))) {
+    console.error(
+      `src/api/${fileName} is stale. Run \`npm run generate:api\`.`,
+    );
+    process.exitCode = 1;
+  }
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '../api/errors';
-import { API_LIMITS } from '../api/generated';
+import { API_LIMITS } from '../api/generatedLimits';
 import { noticeRaised, syncFinished, syncStarted } from '../store/runtimeSlice';
 import {
   selectCanReachServer,

@@ -1,4 +1,4 @@
-import { API_LIMITS } from '../../src/api/generated';
+import { API_LIMITS } from '../../src/api/generatedLimits';
 import {
   createPackets,
   createPlans,
