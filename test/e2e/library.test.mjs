@@ -65,6 +65,20 @@ test('a library of 1,000 packets mounts only the rows near the screen', async ()
   assert.ok((await getRows(device).count()) < 30);
 });
 
+test('the list stays small and keeps its position behind Packet Detail', async () => {
+  const device = await openLibrary({ packets: createManyPackets(1000) });
+  await getRows(device).first().hover();
+  await device.page.mouse.wheel(0, 3000);
+  await device.waitForIdle();
+  const topRowLabel = await getTopRowLabel(device);
+
+  await device.page.mouse.click(200, 420);
+  await pressButton(device, 'common.back');
+
+  assert.ok((await getRows(device).count()) < 30);
+  assert.equal(await getTopRowLabel(device), topRowLabel);
+});
+
 test('a swipe marks a packet used up on the server, and Undo restores it', async () => {
   const device = await openLibrary({ packets: [PEA] });
 

@@ -1,7 +1,12 @@
 import PacketThumbnail from '../../src/components/PacketThumbnail';
-import { updatePacket } from '../../src/store';
-import { fillField } from '../helpers/userActions';
-import { dispatchAction, getFirstPacket, renderLibrary } from './helpers';
+import { createPackets, updatePacket } from '../../src/store';
+import { fillField, press } from '../helpers/userActions';
+import {
+  dispatchAction,
+  getFirstPacket,
+  getLibraryTitles,
+  renderLibrary,
+} from './helpers';
 
 // Each render of a row renders its thumbnail once.
 jest.mock('../../src/components/PacketThumbnail', () => jest.fn(() => null));
@@ -29,4 +34,16 @@ test('a keystroke that narrows the results re-renders no remaining row', async (
   await fillField('Search name or variety', 'ba');
 
   expect(getRenderedNames()).toEqual([]);
+});
+
+test('rows that arrive behind another tab wait until the Library is shown', async () => {
+  await renderLibrary({ packets });
+  await press('tab', 'Settings');
+  PacketThumbnail.mockClear();
+
+  await dispatchAction(createPackets([{ name: 'Aster', type: 'flower' }]));
+  expect(getRenderedNames()).toEqual([]);
+  await press('tab', 'Library');
+
+  expect(getLibraryTitles()).toContain('Aster');
 });

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import RecyclingList from '../../components/RecyclingList';
 import SyncRefreshControl from '../../components/SyncRefreshControl';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { setPreferences } from '../../store';
 import { selectSortOrder } from '../../store/librarySelectors';
 import { SPACING } from '../../theme';
@@ -14,12 +15,15 @@ import LibraryFilters from './LibraryFilters';
 import PacketRow from './PacketRow';
 import { SCAN_BUTTON_CLEARANCE } from './ScanButton';
 
+const NO_PACKETS = [];
+
 const getPacketId = packet => packet.id;
 
 const PacketList = ({ packets, query, type, onQueryChange, onTypeChange }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const sortOrder = useSelector(selectSortOrder);
+  const shownPackets = useValueWhileFocused(packets, NO_PACKETS);
   const listRef = useRef(null);
   const isSearching = query.trim() !== '';
   const showsAge = sortOrder === 'oldestSeed';
@@ -45,30 +49,32 @@ const PacketList = ({ packets, query, type, onQueryChange, onTypeChange }) => {
   return (
     <RecyclingList
       ref={listRef}
-      data={packets}
+      data={shownPackets}
       keyExtractor={getPacketId}
       renderItem={renderItem}
       ListHeaderComponent={
         <LibraryFilters type={type} onTypeChange={onTypeChange} />
       }
       ListEmptyComponent={
-        <View style={styles.noResults}>
-          <EmptyState
-            icon="search"
-            title={t('library.noResults.title')}
-            message={
-              isSearching
-                ? t('library.noResults.message')
-                : t('library.noResults.filtered')
-            }
-          >
-            <Button
-              label={t('library.noResults.clear')}
-              variant="secondary"
-              onPress={clearFilters}
-            />
-          </EmptyState>
-        </View>
+        packets.length === 0 ? (
+          <View style={styles.noResults}>
+            <EmptyState
+              icon="search"
+              title={t('library.noResults.title')}
+              message={
+                isSearching
+                  ? t('library.noResults.message')
+                  : t('library.noResults.filtered')
+              }
+            >
+              <Button
+                label={t('library.noResults.clear')}
+                variant="secondary"
+                onPress={clearFilters}
+              />
+            </EmptyState>
+          </View>
+        ) : null
       }
       refreshControl={<SyncRefreshControl />}
       keyboardDismissMode="on-drag"
