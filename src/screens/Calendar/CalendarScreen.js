@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
@@ -8,6 +7,7 @@ import SegmentedControl from '../../components/SegmentedControl';
 import TabHeader from '../../components/TabHeader';
 import { useFormatters } from '../../context/FormattersProvider';
 import { useToday } from '../../context/TodayProvider';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { countSowings, getPlansInPeriod } from '../../planning/calendarRows';
 import { getEarlierDate, getLastPlanDate } from '../../planning/planDates';
 import {
@@ -34,8 +34,8 @@ const CalendarScreen = ({ route: { params } }) => {
   const { formatMonth } = useFormatters();
   const today = useToday();
   const sharePlans = useSharePlans();
-  const plans = useSelector(selectAllPlans);
-  const isLoading = useSelector(selectIsLoading);
+  const plans = useSelectorWhileFocused(selectAllPlans);
+  const isLoading = useSelectorWhileFocused(selectIsLoading);
   const [view, setView] = useState('month');
   // While null, the month and the year follow today.
   const [chosenYearMonth, setChosenYearMonth] = useState(null);

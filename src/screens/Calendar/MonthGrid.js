@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { useFormatters } from '../../context/FormattersProvider';
 import { useServices } from '../../context/ServicesProvider';
 import { useToday } from '../../context/TodayProvider';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { buildDayMarkings } from '../../planning/calendarRows';
 import { getFirstWeekday } from '../../planning/weekStart';
 import { selectPlansByDate } from '../../store/planningSelectors';
@@ -24,7 +24,7 @@ const MonthGrid = ({ yearMonth, dateRange, onChange }) => {
   const { device } = useServices();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const plansByDate = useSelector(selectPlansByDate);
+  const plansByDate = useSelectorWhileFocused(selectPlansByDate);
 
   return (
     <Card style={styles.card}>

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import RecyclingList from '../../components/RecyclingList';
 import { useFormatters } from '../../context/FormattersProvider';
 import { useToday } from '../../context/TodayProvider';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { buildMonthRows } from '../../planning/calendarRows';
 import RemindersOffBanner from '../../reminders/RemindersOffBanner';
 import { selectPacketsByName } from '../../store/librarySelectors';
@@ -18,13 +17,12 @@ import MonthListRow from './MonthListRow';
 const MonthView = ({ yearMonth, dateRange, onChange }) => {
   const today = useToday();
   const { formatMonth } = useFormatters();
-  const plansByDate = useSelector(selectPlansByDate);
-  const packets = useSelector(selectPacketsByName);
-  const latestRows = useMemo(
+  const plansByDate = useSelectorWhileFocused(selectPlansByDate);
+  const packets = useSelectorWhileFocused(selectPacketsByName);
+  const rows = useMemo(
     () => buildMonthRows({ plansByDate, packets, yearMonth, today }),
     [packets, plansByDate, today, yearMonth],
   );
-  const rows = useValueWhileFocused(latestRows, []);
   const axis = useMemo(() => createYearAxis(yearMonth), [yearMonth]);
   const monthName = formatMonth(getMonth(yearMonth));
 

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import RecyclingList from '../../components/RecyclingList';
 import NoStockState from '../../components/plans/NoStockState';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { buildSeasonRows } from '../../planning/calendarRows';
 import { selectAllPlans } from '../../store';
 import { selectPacketsByName } from '../../store/librarySelectors';
@@ -19,16 +18,15 @@ import { useWindowLayout } from './useWindowLayout';
 
 const SeasonView = ({ year, dateRange, onChange }) => {
   const layout = useWindowLayout();
-  const plans = useSelector(selectAllPlans);
-  const packets = useSelector(selectPacketsByName);
-  const latestRows = useMemo(
+  const plans = useSelectorWhileFocused(selectAllPlans);
+  const packets = useSelectorWhileFocused(selectPacketsByName);
+  const rows = useMemo(
     () => buildSeasonRows({ plans, packets, year }),
     [packets, plans, year],
   );
-  const rows = useValueWhileFocused(latestRows, []);
   const axis = useMemo(() => createYearAxis(buildDate(year, 1, 1)), [year]);
 
-  if (latestRows.length === 0 && plans.length === 0) {
+  if (rows.length === 0 && plans.length === 0) {
     return <NoStockState />;
   }
   return (

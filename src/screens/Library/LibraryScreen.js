@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import FirstSyncState from '../../components/FirstSyncState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -9,6 +8,7 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import SearchField from '../../components/SearchField';
 import SyncRefreshControl from '../../components/SyncRefreshControl';
 import TabHeader from '../../components/TabHeader';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { selectIsAwaitingFirstSync, selectPacketCount } from '../../store';
 import { selectLibraryPackets } from '../../store/librarySelectors';
 import EmptyLibrary from './EmptyLibrary';
@@ -22,9 +22,13 @@ const LibraryScreen = () => {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [type, setType] = useState(null);
-  const hasPackets = useSelector(state => selectPacketCount(state) > 0);
-  const isAwaitingFirstSync = useSelector(selectIsAwaitingFirstSync);
-  const packets = useSelector(state =>
+  const hasPackets = useSelectorWhileFocused(
+    state => selectPacketCount(state) > 0,
+  );
+  const isAwaitingFirstSync = useSelectorWhileFocused(
+    selectIsAwaitingFirstSync,
+  );
+  const packets = useSelectorWhileFocused(state =>
     selectLibraryPackets(state, type, query),
   );
 

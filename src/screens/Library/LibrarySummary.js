@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { useToday } from '../../context/TodayProvider';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { selectIsOnline, selectPacketCount } from '../../store';
 import { selectSowableCount } from '../../store/librarySelectors';
 import { joinDetails } from '../../utils/text';
@@ -9,9 +9,11 @@ import { joinDetails } from '../../utils/text';
 const LibrarySummary = ({ shownCount }) => {
   const { t } = useTranslation();
   const today = useToday();
-  const isOnline = useSelector(selectIsOnline);
-  const packetCount = useSelector(selectPacketCount);
-  const sowableCount = useSelector(state => selectSowableCount(state, today));
+  const isOnline = useSelectorWhileFocused(selectIsOnline);
+  const packetCount = useSelectorWhileFocused(selectPacketCount);
+  const sowableCount = useSelectorWhileFocused(state =>
+    selectSowableCount(state, today),
+  );
 
   const describePackets = () => {
     if (packetCount === 0) {

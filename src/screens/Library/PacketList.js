@@ -7,7 +7,6 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import RecyclingList from '../../components/RecyclingList';
 import SyncRefreshControl from '../../components/SyncRefreshControl';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { setPreferences } from '../../store';
 import { selectSortOrder } from '../../store/librarySelectors';
 import { SPACING } from '../../theme';
@@ -15,15 +14,12 @@ import LibraryFilters from './LibraryFilters';
 import PacketRow from './PacketRow';
 import { SCAN_BUTTON_CLEARANCE } from './ScanButton';
 
-const NO_PACKETS = [];
-
 const getPacketId = packet => packet.id;
 
 const PacketList = ({ packets, query, type, onQueryChange, onTypeChange }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const sortOrder = useSelector(selectSortOrder);
-  const shownPackets = useValueWhileFocused(packets, NO_PACKETS);
   const listRef = useRef(null);
   const isSearching = query.trim() !== '';
   const showsAge = sortOrder === 'oldestSeed';
@@ -49,32 +45,30 @@ const PacketList = ({ packets, query, type, onQueryChange, onTypeChange }) => {
   return (
     <RecyclingList
       ref={listRef}
-      data={shownPackets}
+      data={packets}
       keyExtractor={getPacketId}
       renderItem={renderItem}
       ListHeaderComponent={
         <LibraryFilters type={type} onTypeChange={onTypeChange} />
       }
       ListEmptyComponent={
-        packets.length === 0 ? (
-          <View style={styles.noResults}>
-            <EmptyState
-              icon="search"
-              title={t('library.noResults.title')}
-              message={
-                isSearching
-                  ? t('library.noResults.message')
-                  : t('library.noResults.filtered')
-              }
-            >
-              <Button
-                label={t('library.noResults.clear')}
-                variant="secondary"
-                onPress={clearFilters}
-              />
-            </EmptyState>
-          </View>
-        ) : null
+        <View style={styles.noResults}>
+          <EmptyState
+            icon="search"
+            title={t('library.noResults.title')}
+            message={
+              isSearching
+                ? t('library.noResults.message')
+                : t('library.noResults.filtered')
+            }
+          >
+            <Button
+              label={t('library.noResults.clear')}
+              variant="secondary"
+              onPress={clearFilters}
+            />
+          </EmptyState>
+        </View>
       }
       refreshControl={<SyncRefreshControl />}
       keyboardDismissMode="on-drag"

@@ -4,7 +4,6 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import RecyclingList from '../../components/RecyclingList';
 import SectionHeader from '../../components/SectionHeader';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { SPACING } from '../../theme';
 import SuggestionRow from './SuggestionRow';
 
@@ -25,7 +24,6 @@ const buildRows = entries =>
 
 const SuggestionList = ({ entries, onChange, onAdjust }) => {
   const { t } = useTranslation();
-  const shownEntries = useValueWhileFocused(entries, []);
 
   const renderHeading = ({ group, members }) => {
     const isSelected = !members.every(entry => entry.isSelected);
@@ -58,7 +56,7 @@ const SuggestionList = ({ entries, onChange, onAdjust }) => {
 
   return (
     <RecyclingList
-      data={buildRows(shownEntries)}
+      data={buildRows(entries)}
       keyExtractor={row => row.group ?? row.packet.id}
       getItemType={row => (row.group ? 'heading' : 'entry')}
       renderItem={({ item }) =>

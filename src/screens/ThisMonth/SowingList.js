@@ -5,17 +5,14 @@ import { StyleSheet } from 'react-native';
 import RecyclingList from '../../components/RecyclingList';
 import SectionHeader from '../../components/SectionHeader';
 import SyncRefreshControl from '../../components/SyncRefreshControl';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { SPACING } from '../../theme';
 import { MONTH_FIELD_BY_WINDOW } from '../../utils/packets';
 import SowingRow from './SowingRow';
 
-const NO_ROWS = [];
 const ICON_BY_METHOD = { indoor: 'home', outdoor: 'sunny' };
 
 const SowingList = ({ rows, yearMonth }) => {
   const { t } = useTranslation();
-  const shownRows = useValueWhileFocused(rows, NO_ROWS);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -44,7 +41,7 @@ const SowingList = ({ rows, yearMonth }) => {
   return (
     <RecyclingList
       ref={listRef}
-      data={shownRows}
+      data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={renderItem}

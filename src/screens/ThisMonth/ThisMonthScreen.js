@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
 import FirstSyncState from '../../components/FirstSyncState';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SyncRefreshControl from '../../components/SyncRefreshControl';
 import { useToday } from '../../context/TodayProvider';
+import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { buildSowingRows, isSowableInMonth } from '../../planning/monthSowings';
 import { selectIsAwaitingFirstSync } from '../../store';
 import { selectPacketsByName } from '../../store/librarySelectors';
@@ -20,8 +20,10 @@ import SowingList from './SowingList';
 
 const ThisMonthScreen = () => {
   const currentYearMonth = getYearMonth(useToday());
-  const packets = useSelector(selectPacketsByName);
-  const isAwaitingFirstSync = useSelector(selectIsAwaitingFirstSync);
+  const packets = useSelectorWhileFocused(selectPacketsByName);
+  const isAwaitingFirstSync = useSelectorWhileFocused(
+    selectIsAwaitingFirstSync,
+  );
   // A chosen month lapses when a new month begins.
   const [choice, setChoice] = useState(null);
   const yearMonth =
