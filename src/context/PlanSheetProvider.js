@@ -1,7 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import ExistingPlanSheet from '../components/plans/ExistingPlanSheet';
-import NewPlanSheet from '../components/plans/NewPlanSheet';
 import { selectPlanById, selectSessionStatus } from '../store';
 
 const PlanSheetContext = createContext(null);
@@ -18,6 +16,12 @@ const enqueueRequest = (queue, options) => {
 };
 
 const canOpen = (state, { planId }) => !planId || selectPlanById(state, planId);
+
+// The sheets load the form libraries, which would slow the app's start.
+const getPlanSheet = ({ planId }) =>
+  planId
+    ? require('../components/plans/ExistingPlanSheet').default
+    : require('../components/plans/NewPlanSheet').default;
 
 export const PlanSheetProvider = ({ children }) => {
   const store = useStore();
@@ -58,7 +62,7 @@ export const PlanSheetProvider = ({ children }) => {
     setHiddenCount(count => count + 1);
   };
 
-  const PlanSheet = request?.options.planId ? ExistingPlanSheet : NewPlanSheet;
+  const PlanSheet = request && getPlanSheet(request.options);
   return (
     <PlanSheetContext value={planSheet}>
       {children}
