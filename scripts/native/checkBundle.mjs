@@ -5,7 +5,8 @@ import path from 'node:path';
 import { EXPO_CLI_PATH } from '../../dev/expoCli.js';
 import { readJson, resolvePath, runCommand } from './project.mjs';
 
-const MAX_ANDROID_BYTECODE_BYTES = 6_000_000;
+export const MAX_ANDROID_BYTECODE_BYTES = 6_000_000;
+const HOST = `${process.platform}-${process.arch}`;
 const HERMESC_PATHS = {
   'darwin-arm64': 'osx-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
@@ -50,7 +51,11 @@ const compileBytecode = (hermescPath, bundlePath) => {
   return statSync(bytecodePath).size;
 };
 
-export const checkBundle = (platform, outputDirectory) => {
+/**
+ * Builds the release bundle, checks its modules, and returns the byte count of
+ * its bytecode, or null on a host for which hermesc has no binary.
+ */
+export const buildBytecode = (platform, outputDirectory) => {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
   runCommand(process.execPath, [
@@ -60,11 +65,16 @@ export const checkBundle = (platform, outputDirectory) => {
   ]);
   checkModules(sourceMapPath);
 
-  const host = `${process.platform}-${process.arch}`;
-  if (!HERMESC_PATHS[host]) {
-    return `not compiled, since hermesc has no binary for ${host}`;
+  return HERMESC_PATHS[HOST]
+    ? compileBytecode(HERMESC_PATHS[HOST], bundlePath)
+    : null;
+};
+
+export const checkBundle = (platform, outputDirectory) => {
+  const byteCount = buildBytecode(platform, outputDirectory);
+  if (byteCount === null) {
+    return `not compiled, since hermesc has no binary for ${HOST}`;
   }
-  const byteCount = compileBytecode(HERMESC_PATHS[host], bundlePath);
   assert.ok(
     platform !== 'android' || byteCount <= MAX_ANDROID_BYTECODE_BYTES,
     `The bytecode has ${byteCount} bytes, over the limit of ${MAX_ANDROID_BYTECODE_BYTES}`,
