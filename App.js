@@ -8,6 +8,7 @@ import ErrorBoundary from './src/components/ErrorBoundary';
 import { DialogProvider } from './src/context/DialogProvider';
 import { FormattersProvider } from './src/context/FormattersProvider';
 import { LanguageProvider } from './src/context/LanguageProvider';
+import { ModalQueueProvider } from './src/context/ModalQueueProvider';
 import { ServicesProvider } from './src/context/ServicesProvider';
 import { StoreProvider } from './src/context/StoreProvider';
 import { ToastProvider } from './src/context/ToastProvider';
@@ -25,9 +26,11 @@ const App = ({ services }) => (
               <FormattersProvider>
                 <TodayProvider>
                   <ToastProvider>
-                    <DialogProvider>
-                      <RootNavigator />
-                    </DialogProvider>
+                    <ModalQueueProvider>
+                      <DialogProvider>
+                        <RootNavigator />
+                      </DialogProvider>
+                    </ModalQueueProvider>
                   </ToastProvider>
                 </TodayProvider>
               </FormattersProvider>

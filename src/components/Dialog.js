@@ -1,34 +1,27 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import Modal from 'react-native-modal';
-import { RADIUS, createStylesHook, useColors } from '../theme';
+import { RADIUS, createStylesHook } from '../theme';
+import AppModal from './AppModal';
 import Prompt from './Prompt';
 
 const ANIMATION_DURATION_MS = 150;
 
 const Dialog = ({ isVisible, promptProps, onAnswer, onHidden }) => {
-  const colors = useColors();
   const styles = useStyles();
   return (
-    <Modal
+    <AppModal
       isVisible={isVisible}
       aria-label={promptProps.title}
       animationIn="fadeIn"
       animationOut="fadeOut"
-      animationInTiming={ANIMATION_DURATION_MS}
-      animationOutTiming={ANIMATION_DURATION_MS}
-      backdropTransitionOutTiming={ANIMATION_DURATION_MS}
-      backdropColor={colors.backdrop}
-      backdropOpacity={0.5}
-      statusBarTranslucent
-      navigationBarTranslucent
+      durationMs={ANIMATION_DURATION_MS}
       onBackdropPress={() => onAnswer(false)}
       onBackButtonPress={() => onAnswer(false)}
-      onModalHide={onHidden}
+      onHidden={onHidden}
     >
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
         <Prompt {...promptProps} onAnswer={onAnswer} />
       </ScrollView>
-    </Modal>
+    </AppModal>
   );
 };
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING, createStylesHook, useColors } from '../theme';
+import { RADIUS, SPACING, createStylesHook } from '../theme';
+import AppModal from './AppModal';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Prompt, { getDiscardPromptProps } from './Prompt';
@@ -15,8 +15,7 @@ const SWIPE_THRESHOLD = 80;
 /**
  * A bottom sheet that closes by swipe, backdrop, close button or Android's back
  * button, and asks first while `isDirty`. With `onBack`, the back button leads
- * to the sheet's previous page. Modals cannot overlap: open the next one from
- * `onHidden`.
+ * to the sheet's previous page. Open a system picker from `onHidden`.
  */
 const Sheet = ({
   isVisible,
@@ -29,7 +28,6 @@ const Sheet = ({
   children,
 }) => {
   const { t } = useTranslation();
-  const colors = useColors();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
@@ -48,16 +46,10 @@ const Sheet = ({
   };
 
   return (
-    <Modal
+    <AppModal
       isVisible={isVisible}
       aria-label={title}
-      animationInTiming={ANIMATION_DURATION_MS}
-      animationOutTiming={ANIMATION_DURATION_MS}
-      backdropTransitionOutTiming={ANIMATION_DURATION_MS}
-      backdropColor={colors.backdrop}
-      backdropOpacity={0.5}
-      statusBarTranslucent
-      navigationBarTranslucent
+      durationMs={ANIMATION_DURATION_MS}
       propagateSwipe
       swipeDirection={isDirty ? [] : ['down']}
       swipeThreshold={SWIPE_THRESHOLD}
@@ -65,7 +57,7 @@ const Sheet = ({
       onSwipeCancel={handleSwipeCancel}
       onBackdropPress={requestClose}
       onBackButtonPress={onBack ?? requestClose}
-      onModalHide={handleHidden}
+      onHidden={handleHidden}
       style={styles.modal}
     >
       <KeyboardAvoidingView
@@ -117,7 +109,7 @@ const Sheet = ({
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 };
 
