@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import ActionsSheet from '../../components/ActionsSheet';
 import RestockSheet from '../../components/RestockSheet';
 import { useConfirm } from '../../context/DialogProvider';
 import { useToast } from '../../context/ToastProvider';
 import { deletePackets } from '../../store';
 import { getPacketTitle } from '../../utils/packets';
-import ActionsSheet from './ActionsSheet';
 import ViabilitySheet from './ViabilitySheet';
 
 /** `openSheet` is 'actions', 'restock', 'viability' or null. */

@@ -1,9 +1,5 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import MenuRow from '../../components/MenuRow';
-import RowGroup from '../../components/RowGroup';
-import Sheet from '../../components/Sheet';
-import SheetScrollView from '../../components/SheetScrollView';
+import ActionsSheet from '../../components/ActionsSheet';
 import { useServices } from '../../context/ServicesProvider';
 import { useToast } from '../../context/ToastProvider';
 
@@ -12,8 +8,6 @@ const PhotoSourceSheet = ({ isVisible, side, hasPhoto, onChange, onClose }) => {
   const { t } = useTranslation();
   const { photoPicker, permissions, crashReporter } = useServices();
   const showToast = useToast();
-  // iOS cannot present the picker while the sheet is still on screen.
-  const chosenAction = useRef(null);
 
   const pickPhoto = async getPhotoUri => {
     try {
@@ -46,48 +40,32 @@ const PhotoSourceSheet = ({ isVisible, side, hasPhoto, onChange, onClose }) => {
     return null;
   };
 
-  const closeWithAction = action => {
-    chosenAction.current = action;
-    onClose();
-  };
-
-  const runChosenAction = () => {
-    chosenAction.current?.();
-    chosenAction.current = null;
-  };
+  const actions = [
+    {
+      icon: 'camera-outline',
+      label: t('scan.takePhoto'),
+      onPress: () => pickPhoto(takePhoto),
+    },
+    {
+      icon: 'images-outline',
+      label: t('scan.choosePhoto'),
+      onPress: () => pickPhoto(photoPicker.choosePhoto),
+    },
+    hasPhoto && {
+      icon: 'trash-outline',
+      label: t('form.photos.remove'),
+      isDestructive: true,
+      onPress: () => onChange(null),
+    },
+  ].filter(Boolean);
 
   return (
-    <Sheet
-      isVisible={isVisible}
+    <ActionsSheet
       title={t(`scan.photo.${side}`)}
+      actions={actions}
+      isVisible={isVisible}
       onClose={onClose}
-      onHidden={runChosenAction}
-    >
-      <SheetScrollView>
-        <RowGroup>
-          <MenuRow
-            icon="camera-outline"
-            label={t('scan.takePhoto')}
-            onPress={() => closeWithAction(() => pickPhoto(takePhoto))}
-          />
-          <MenuRow
-            icon="images-outline"
-            label={t('scan.choosePhoto')}
-            onPress={() =>
-              closeWithAction(() => pickPhoto(photoPicker.choosePhoto))
-            }
-          />
-          {hasPhoto && (
-            <MenuRow
-              icon="trash-outline"
-              label={t('form.photos.remove')}
-              isDestructive
-              onPress={() => closeWithAction(() => onChange(null))}
-            />
-          )}
-        </RowGroup>
-      </SheetScrollView>
-    </Sheet>
+    />
   );
 };
 

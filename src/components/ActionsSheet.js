@@ -1,8 +1,8 @@
 import { useRef } from 'react';
-import MenuRow from '../../components/MenuRow';
-import RowGroup from '../../components/RowGroup';
-import Sheet from '../../components/Sheet';
-import SheetScrollView from '../../components/SheetScrollView';
+import MenuRow from './MenuRow';
+import RowGroup from './RowGroup';
+import Sheet from './Sheet';
+import SheetScrollView from './SheetScrollView';
 
 /** A menu of MenuRow props. The chosen `onPress` runs after the sheet has hidden. */
 const ActionsSheet = ({ title, actions, isVisible, onClose }) => {
