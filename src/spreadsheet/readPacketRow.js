@@ -98,14 +98,16 @@ export const createPacketRowReader = (table, keepsUnmappedColumns) => {
     const noteLines = [];
     for (const column of columns.filter(({ index }) => getCell(row, index))) {
       const cell = getCell(row, column.index);
-      const { values: newValues, problem } = getResult(cell, column, values);
+      const result = getResult(cell, column, values);
+      const { values: newValues, problem, isKeptInNotes } = result;
       if (newValues) {
         addValues(values, newValues, column);
       }
       if (problem) {
         problems.push({ code: problem, column, value: cell });
       }
-      if (problem || (!newValues && (column.field || keepsUnmappedColumns))) {
+      const isNote = !newValues && (column.field || keepsUnmappedColumns);
+      if (problem || isKeptInNotes || isNote) {
         noteLines.push(labelCell(cell, column));
       }
     }

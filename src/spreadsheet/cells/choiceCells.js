@@ -28,6 +28,9 @@ export const readStatusCell = (cell, { field }) => {
     return toResult('status', isUsedUp ? 'usedUp' : 'inStock');
   }
   const words = normalizeWords(cell);
+  if (VALUE_TERMS.amount.matches(words)) {
+    return { values: { status: 'inStock' }, isKeptInNotes: true };
+  }
   const status = ['inStock', 'usedUp'].find(key =>
     VALUE_TERMS[key].matches(words),
   );

@@ -3,6 +3,16 @@ import { findMonth } from '../describeHeader';
 import { HEADER_TERMS, normalizeWords, VALUE_TERMS } from '../vocabulary';
 import { toResult } from './results';
 
+const AFTER_FROST_WEEK_OFFSETS = [0, 4];
+
+// "after the last frost", with no count or date that would narrow it.
+const isAfterLastFrost = words =>
+  VALUE_TERMS.after.occursIn(words) &&
+  HEADER_TERMS.frost.occursIn(words) &&
+  !VALUE_TERMS.firstFrost.occursIn(words) &&
+  !HEADER_TERMS.weeks.occursIn(words) &&
+  !/\d/.test(words);
+
 const readWeekOffsets = (text, words) => {
   const numbers = (text.match(/[-+]?\d+/g) ?? []).map(Number);
   const isBefore = VALUE_TERMS.before.occursIn(words);
@@ -30,10 +40,13 @@ export const readFrostOffsets = (text, header) => {
   const textWords = normalizeWords(text);
   const words = `${textWords} ${normalizeWords(header)}`;
   const namesFrost = HEADER_TERMS.frost.occursIn(textWords);
-  const offsets = readWeekOffsets(text, namesFrost ? textWords : words);
+  const isOpenEnded = isAfterLastFrost(textWords);
+  const offsets = isOpenEnded
+    ? AFTER_FROST_WEEK_OFFSETS
+    : readWeekOffsets(text, namesFrost ? textWords : words);
   const isFrostWindow =
     HEADER_TERMS.frost.occursIn(words) &&
-    HEADER_TERMS.weeks.occursIn(words) &&
+    (isOpenEnded || HEADER_TERMS.weeks.occursIn(words)) &&
     [1, 2].includes(offsets.length) &&
     !hasOtherNumbers(text, textWords);
   if (!isFrostWindow) {

@@ -12,14 +12,14 @@ import { readBoolean } from './choiceCells';
 import { readDateCell } from './dateCells';
 import { readFrostOffsets } from './frostCells';
 import { EMPTY, toResult, UNREADABLE } from './results';
-
-const METHOD_BY_FIELD = {
-  sowIndoorMonths: 'indoor',
-  sowOutdoorMonths: 'outdoor',
-};
+import { getFieldMethod, readSowingClauses } from './sowingCells';
 
 const FULL_DATE_PATTERN = /\d{4}\b.*\d|\d.*\b\d{4}|\d+\/\d+\/\d+|[a-z].*\d{4}/i;
 const SYMBOLS_PATTERN = /^[^a-z0-9]+$/i;
+
+const readMethodWords = words =>
+  readSowingMethod(words) ??
+  SOWING_METHODS.find(method => VALUE_TERMS[method].matches(words));
 
 export const readSowingMethodCell = cell => {
   const words = normalizeWords(cell);
@@ -28,7 +28,7 @@ export const readSowingMethodCell = cell => {
     : words
         .split(/ (?:or|and|of|en|oder|und|ou|et) /)
         .flatMap(text => (cell.includes('/') ? text.split(' ') : text))
-        .map(readSowingMethod)
+        .map(readMethodWords)
         .filter(Boolean);
   return toResult('sowingMethods', methods.length > 0 ? methods : null);
 };
@@ -63,29 +63,10 @@ const readMarkCell = (cell, column) => {
   return isTicked ? toResult(column.field, [column.month]) : EMPTY;
 };
 
-const removeMethodWords = text =>
-  ['indoor', 'outdoor', 'sowing'].reduce(
-    (words, concept) => HEADER_TERMS[concept].removeFrom(words),
-    normalizeWords(text.replace(/\s*[-–—]\s*/g, ' to ')),
-  );
-
-// "Feb-Mar indoors, Apr-Jun outdoors"
-const readMonthsWithMethods = cell => {
-  const values = {};
-  for (const text of cell.split(/[,;/\n]/)) {
-    const field = MONTH_FIELD_BY_WINDOW[readSowingMethod(text)];
-    const months = readMonths(removeMethodWords(text));
-    if (!field || months.length === 0) {
-      return null;
-    }
-    values[field] = [...(values[field] ?? []), ...months];
-  }
-  return { values };
-};
-
+// The header may hold every word, and the cell only "6-8".
 const readFrostCell = (cell, { field, header }) => {
   const offsets = readFrostOffsets(cell, header);
-  const method = METHOD_BY_FIELD[field] ?? readSowingMethod(cell);
+  const method = getFieldMethod(field);
   return offsets && method
     ? toResult('frostWindows', [{ method, ...offsets }])
     : null;
@@ -130,8 +111,8 @@ const readMethodTick = (cell, { field, hasSowingMonthsColumn }) => {
   if (isTicked === false) {
     return EMPTY;
   }
-  return isTicked && hasSowingMonthsColumn && METHOD_BY_FIELD[field]
-    ? toResult('sowingMethods', [METHOD_BY_FIELD[field]])
+  return isTicked && hasSowingMonthsColumn && getFieldMethod(field)
+    ? toResult('sowingMethods', [getFieldMethod(field)])
     : UNREADABLE;
 };
 
@@ -139,19 +120,15 @@ export const readMonthsCell = (cell, column) => {
   if (column.month) {
     return readMarkCell(cell, column);
   }
-  const frostResult = readFrostCell(cell, column);
-  if (frostResult) {
-    return frostResult;
+  const result = readSowingClauses(cell, column) ?? readFrostCell(cell, column);
+  if (result) {
+    return result;
   }
   const months = readMonthList(cell, column);
   if (months.length > 0) {
     return toResult(column.field, months);
   }
-  if (FULL_DATE_PATTERN.test(cell)) {
-    return readMonthOfDate(cell, column);
-  }
-  return (
-    (column.field !== 'harvestMonths' && readMonthsWithMethods(cell)) ||
-    readMethodTick(cell, column)
-  );
+  return FULL_DATE_PATTERN.test(cell)
+    ? readMonthOfDate(cell, column)
+    : readMethodTick(cell, column);
 };

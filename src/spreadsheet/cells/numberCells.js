@@ -9,7 +9,8 @@ import {
   toCelsius,
   toMillimetres,
 } from '../../utils/units';
-import { toResult, UNREADABLE } from './results';
+import { normalizeWords, VALUE_TERMS } from '../vocabulary';
+import { NOTE_ONLY, toResult, UNREADABLE } from './results';
 
 const DAYS_PER_WEEK = 7;
 
@@ -46,6 +47,9 @@ const readSpacingPair = ([, first, second], unit) => {
 };
 
 export const readLengthCell = (cell, { field, unit }) => {
+  if (VALUE_TERMS.noLength.matches(normalizeWords(cell))) {
+    return NOTE_ONLY;
+  }
   if (unit === 'mm' && GROUPED_NUMBER_PATTERN.test(cell)) {
     return { problem: 'ambiguousNumber' };
   }

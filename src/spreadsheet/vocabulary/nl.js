@@ -58,11 +58,16 @@ export const nl = {
   },
   values: {
     yes: 'ja, j, waar, v',
-    no: 'nee, onwaar',
+    no: 'nee, onwaar, niet',
     inStock: `op voorraad, in voorraad, voorradig, aanwezig, nieuw, geopend,
       ongeopend, vol, bijna op`,
     usedUp: 'op, opgebruikt, leeg, niet op voorraad',
     empty: 'nvt, n v t, geen, onbekend',
+    amount: 'veel, weinig, genoeg, restje, paar, een paar, half zakje',
+    noLength:
+      'oppervlak*, aan de oppervlakte, lichtkiemer, niet afdekken, breedwerpig',
+    indoor: 'huis, thuis',
+    outdoor: 'tuin, moestuin',
     bothMethods: 'beide, allebei',
     total: 'totaal, subtotaal',
     firstFrost: 'eerste',
