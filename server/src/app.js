@@ -48,6 +48,14 @@ export const createApp = dependencies => {
     createPageRouter(dependencies),
   );
 
+  // The API serves no document, so its policy allows nothing, in fewer bytes.
+  app.use(
+    helmet.contentSecurityPolicy({
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    }),
+  );
+
   // Authentication comes first, so an anonymous client gets no large body parsed.
   app.use(PRIVATE_PATHS, createAuthenticator(dependencies));
   app.use('/auth', express.json({ limit: limits.authBodyByteCount }));

@@ -253,3 +253,14 @@ test('uses as many statements for 500 changes as for one', async () => {
   assert.ok(singleCount > 0);
   assert.equal(batchCount, singleCount);
 });
+
+test('sends a content security policy that allows nothing', async () => {
+  const user = await server.signIn();
+
+  await user
+    .get('/sync')
+    .expect(
+      'Content-Security-Policy',
+      "default-src 'none';frame-ancestors 'none'",
+    );
+});
