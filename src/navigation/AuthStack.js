@@ -1,13 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import SignInCodeScreen from '../screens/SignIn/SignInCodeScreen';
-import SignInScreen from '../screens/SignIn/SignInScreen';
 
 const Stack = createNativeStackNavigator();
 
+// A screen and its libraries load on its first visit, not at the app's start.
+const getSignInCodeScreen = () =>
+  require('../screens/SignIn/SignInCodeScreen').default;
+const getSignInScreen = () => require('../screens/SignIn/SignInScreen').default;
+
 const AuthStack = () => (
   <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+    <Stack.Screen name="SignIn" getComponent={getSignInScreen} />
+    <Stack.Screen name="SignInCode" getComponent={getSignInCodeScreen} />
   </Stack.Navigator>
 );
 

@@ -1,20 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import CalendarScreen from '../screens/Calendar/CalendarScreen';
 import LibraryScreen from '../screens/Library/LibraryScreen';
-import SettingsScreen from '../screens/Settings/SettingsScreen';
-import ThisMonthScreen from '../screens/ThisMonth/ThisMonthScreen';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
+
+// A screen and its libraries load on its first visit, not at the app's start.
+const getCalendarScreen = () =>
+  require('../screens/Calendar/CalendarScreen').default;
+const getSettingsScreen = () =>
+  require('../screens/Settings/SettingsScreen').default;
+const getThisMonthScreen = () =>
+  require('../screens/ThisMonth/ThisMonthScreen').default;
 
 const renderTabBar = props => <TabBar {...props} />;
 
 const Tabs = () => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     <Tab.Screen name="Library" component={LibraryScreen} />
-    <Tab.Screen name="ThisMonth" component={ThisMonthScreen} />
-    <Tab.Screen name="Calendar" component={CalendarScreen} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
+    <Tab.Screen name="ThisMonth" getComponent={getThisMonthScreen} />
+    <Tab.Screen name="Calendar" getComponent={getCalendarScreen} />
+    <Tab.Screen name="Settings" getComponent={getSettingsScreen} />
   </Tab.Navigator>
 );
 
