@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING, createStylesHook } from '../theme';
 import AppText from './AppText';
+import FieldError from './FieldError';
 import { useRevealedField } from './FormScrollView';
 
 /** The label, outline and message that surround the control of a form field. */
@@ -30,11 +31,7 @@ const FieldFrame = ({
       >
         {children}
       </View>
-      {Boolean(error) && (
-        <AppText role="alert" variant="caption" color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       {Boolean(hint) && !error && (
         <AppText variant="caption" color="textSecondary">
           {hint}

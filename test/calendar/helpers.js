@@ -1,5 +1,4 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { createFakeServices } from '../fakes';
 import { createFakeClock } from '../fakes/clock';
@@ -78,11 +77,3 @@ export const expectReminderDates = ({ reminders }, dates) =>
   waitFor(() =>
     expect(reminders.getPending().map(({ date }) => date)).toEqual(dates),
   );
-
-export const returnToForeground = () =>
-  act(async () => {
-    const { calls, results } = AppState.addEventListener.mock;
-    calls
-      .filter((_, index) => results[index].value.remove.mock.calls.length === 0)
-      .forEach(([, listener]) => listener('active'));
-  });

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { changeAppState } from '../helpers/changeAppState';
 import {
   CARROT,
   chooseDate,
@@ -8,7 +9,6 @@ import {
   expectReminderDates,
   planCarrot,
   renderCalendar,
-  returnToForeground,
   submitSheet,
 } from './helpers';
 import { press, pressButton } from '../helpers/userActions';
@@ -83,7 +83,7 @@ test('refuses a date that passed while the sheet was open', async () => {
   await choosePacket(/Carrot/);
 
   services.clock.setNow('2027-04-11T07:00:00');
-  await returnToForeground();
+  await changeAppState('active');
   await pressButton('Save plan');
 
   expect(

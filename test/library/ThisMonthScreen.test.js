@@ -1,12 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectAllPlans } from '../../src/store';
+import { changeAppState } from '../helpers/changeAppState';
 import { pressButton } from '../helpers/userActions';
-import {
-  changeAppState,
-  getSowingTitles,
-  getStore,
-  renderThisMonth,
-} from './helpers';
+import { getSowingTitles, getStore, renderThisMonth } from './helpers';
 
 const CARROT = {
   id: '00000000-0000-4000-8000-00000000000a',
@@ -43,7 +39,7 @@ test('a new month replaces the one that was being looked at', async () => {
   await pressButton('Previous month');
 
   clock.setNow('2027-05-02T10:00:00Z');
-  changeAppState('active');
+  await changeAppState('active');
 
   expect(await findHeading('May')).toBeVisible();
 });

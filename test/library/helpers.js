@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { selectAllPackets } from '../../src/store';
 import { createFakeServices } from '../fakes';
@@ -45,14 +44,6 @@ export const getFirstPacket = () => selectAllPackets(getStore().getState())[0];
 export const dispatchAction = action =>
   act(async () => {
     await getStore().dispatch(action);
-  });
-
-export const changeAppState = appState =>
-  act(() => {
-    const { calls, results } = AppState.addEventListener.mock;
-    calls
-      .filter((_, index) => results[index].value.remove.mock.calls.length === 0)
-      .forEach(([, listener]) => listener(appState));
   });
 
 const getLabel = element =>

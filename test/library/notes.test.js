@@ -2,13 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updatePacket } from '../../src/store';
 import { rowsPulled } from '../../src/store/accountReducer';
 import { sessionExpired } from '../../src/store/sessionSlice';
+import { changeAppState } from '../helpers/changeAppState';
 import { fillField, pressButton } from '../helpers/userActions';
-import {
-  changeAppState,
-  dispatchAction,
-  getFirstPacket,
-  renderDetail,
-} from './helpers';
+import { dispatchAction, getFirstPacket, renderDetail } from './helpers';
 
 const CARROT = {
   id: '00000000-0000-4000-8000-00000000000a',

@@ -15,8 +15,8 @@ import {
   expectReminderDates,
   planCarrot,
   renderCalendar,
-  returnToForeground,
-} from '../calendar/helpers';
+  } from '../calendar/helpers';
+import { changeAppState } from '../helpers/changeAppState';
 import { seedAccount } from '../helpers/seedAccount';
 import { pickDateOrTime, press, pressButton } from '../helpers/userActions';
 
@@ -66,7 +66,7 @@ describe('the notification permission', () => {
     await expectReminderDates(services, []);
 
     services.permissions.setNotificationStatus('granted');
-    await returnToForeground();
+    await changeAppState('active');
 
     await expectReminderDates(services, ['2027-04-17']);
     expect(screen.queryByText('Reminders are off')).toBeNull();
@@ -77,7 +77,7 @@ test('follows a time-zone change from the next foreground', async () => {
   const services = await renderCalendar({ plans: [CARROT_PLAN] });
 
   services.device.getTimeZone = () => 'Asia/Kathmandu';
-  await returnToForeground();
+  await changeAppState('active');
 
   await waitFor(() =>
     expect(services.reminders.getPending()[0].timestamp).toBe(

@@ -5,6 +5,7 @@ import { getPacketTitle, isInStock } from '../../utils/packets';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
+import FieldError from '../FieldError';
 import Icon from '../Icon';
 import PacketSummary from './PacketSummary';
 import WindowHint from './WindowHint';
@@ -41,11 +42,7 @@ const PacketField = ({ packet, method, date, error, onPress }) => {
         )}
         {onPress && <Icon name="chevron-down" size={20} />}
       </Card>
-      {Boolean(error) && (
-        <AppText role="alert" variant="caption" color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
     </View>
   );
 };

@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import AppText from '../../components/AppText';
+import FieldError from '../../components/FieldError';
 import { useRevealedField } from '../../components/FormScrollView';
 import {
   CHROME_MAX_FONT_SCALE,
@@ -51,11 +52,7 @@ const CodeInput = ({ label, code, error, onChange, onSubmit }) => {
           style={styles.input}
         />
       </View>
-      {Boolean(error) && (
-        <AppText role="alert" variant="caption" color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
     </View>
   );
 };
