@@ -1,6 +1,6 @@
 import { addMonths } from '../utils/dates';
 
-export const PLANNING_HORIZON_MONTHS = 18;
+const PLANNING_HORIZON_MONTHS = 18;
 
 /** Returns the last date on which a plan can be created or moved to. */
 export const getLastPlanDate = today =>

@@ -6,7 +6,7 @@ import { addDays } from '../utils/dates';
 import { toZonedDate, toZonedTimestamp } from '../utils/timeZones';
 import { groupPlansByDate, isPlanned } from './planDates';
 
-export const PENDING_REMINDER_LIMIT = 50;
+const PENDING_REMINDER_LIMIT = 50;
 export const NOTICE_ID = 'notice';
 
 const MAX_SINGLE_REMINDERS_PER_DATE = 3;

@@ -1,7 +1,7 @@
 // Android's CursorWindow: a larger value is written but cannot be read back.
-export const MAX_READABLE_VALUE_BYTES = 2 * 1024 * 1024;
+const MAX_READABLE_VALUE_BYTES = 2 * 1024 * 1024;
 // AsyncStorage_db_size_in_MB in android/gradle.properties.
-export const MAX_DATABASE_BYTES = 200 * 1024 * 1024;
+const MAX_DATABASE_BYTES = 200 * 1024 * 1024;
 
 const assertString = (name, value) => {
   if (typeof value !== 'string') {

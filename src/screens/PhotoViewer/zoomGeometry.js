@@ -1,7 +1,7 @@
 // A zoom is `{scale, x, y}`: the photo is scaled about the centre of the
 // viewport, then moved by (x, y). Points are relative to that centre.
 export const MIN_SCALE = 1;
-export const MAX_SCALE = 6;
+const MAX_SCALE = 6;
 export const INITIAL_ZOOM = { scale: MIN_SCALE, x: 0, y: 0 };
 
 const clamp = (value, minimum, maximum) =>

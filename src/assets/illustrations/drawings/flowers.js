@@ -27,20 +27,23 @@ import {
   drawLine,
   drawRing,
   drawShape,
-  placeShapes,
+  transformShapes,
 } from './shapes';
 
 const STEM = [
   drawLine(DARK_GREEN, 1.6, 'M16 18V29.5'),
-  placeShapes([16, 29, -66, 0.66], drawLeaf(GREEN, GREEN)),
-  placeShapes([16, 29, 66, 0.66], drawLeaf(GREEN, GREEN)),
+  transformShapes([16, 29, -66, 0.66], drawLeaf(GREEN, GREEN)),
+  transformShapes([16, 29, 66, 0.66], drawLeaf(GREEN, GREEN)),
 ];
 
 // `shapes` are drawn around the origin, within a radius of 11 units.
-const drawFlower = (...shapes) => [...STEM, placeShapes([16, 12.5], ...shapes)];
+const drawFlower = (...shapes) => [
+  ...STEM,
+  transformShapes([16, 12.5], ...shapes),
+];
 
 const rotateShapes = (angle, ...shapes) =>
-  placeShapes([0, 0, angle], ...shapes);
+  transformShapes([0, 0, angle], ...shapes);
 
 const poppy = drawFlower(
   rotateShapes(
@@ -89,7 +92,7 @@ const CORNFLOWER_FLORET = 'M0 0-1-5.5-3-9.3-1-8.6 0-11 1-8.6 3-9.3 1-5.5Z';
 
 const cornflower = drawFlower(
   drawRing(9, drawShape(BLUE, CORNFLOWER_FLORET)),
-  placeShapes(
+  transformShapes(
     [0, 0, 20, 0.75],
     drawRing(9, drawShape(LIGHT_BLUE, CORNFLOWER_FLORET)),
   ),
@@ -130,19 +133,19 @@ const drawSweetPeaBloom = (bannerColor, wingColor) =>
 const sweetPea = [
   drawLine(DARK_GREEN, 1.4, 'M14 30Q17 20 12 12M15.2 25Q17 21 22 19'),
   drawLine(MID_GREEN, 1, 'M15 27.5C20 26 26 30 26 26.5Q25.5 24.5 23.7 26'),
-  placeShapes([15, 27, -58, 0.8], drawLeaf(GREEN, DARK_GREEN)),
-  placeShapes([22.5, 16, 28, 0.95], drawSweetPeaBloom(LILAC, PURPLE)),
-  placeShapes([11, 9.5, -18, 1.1], drawSweetPeaBloom(PINK, MAGENTA)),
+  transformShapes([15, 27, -58, 0.8], drawLeaf(GREEN, DARK_GREEN)),
+  transformShapes([22.5, 16, 28, 0.95], drawSweetPeaBloom(LILAC, PURPLE)),
+  transformShapes([11, 9.5, -18, 1.1], drawSweetPeaBloom(PINK, MAGENTA)),
 ];
 
 const nasturtium = [
   drawLine(DARK_GREEN, 1.4, 'M17 30Q20 24 20 16'),
-  placeShapes(
+  transformShapes(
     [10, 21.5],
     drawEllipse(MID_GREEN, 0, 0, 8),
     drawRing(7, drawLine(LIME, 0.8, 'M0 0V-5.8')),
   ),
-  placeShapes(
+  transformShapes(
     [20, 12],
     drawRing(5, drawShape(DARK_ORANGE, 'M0 0C-9-7-4-10 0-10S9-7 0 0Z')),
     drawEllipse(AMBER, 0, 0, 3.6),
@@ -159,9 +162,9 @@ const FORGET_ME_NOT_BLOOM =
 const forgetMeNot = [
   drawLine(DARK_GREEN, 1.2, 'M16 24 9 16M16 24l7-7M16 20V8'),
   ...STEM,
-  placeShapes([16.5, 7.5], FORGET_ME_NOT_BLOOM),
-  placeShapes([8, 15.5, 20], FORGET_ME_NOT_BLOOM),
-  placeShapes([24, 17, -15, 0.92], FORGET_ME_NOT_BLOOM),
+  transformShapes([16.5, 7.5], FORGET_ME_NOT_BLOOM),
+  transformShapes([8, 15.5, 20], FORGET_ME_NOT_BLOOM),
+  transformShapes([24, 17, -15, 0.92], FORGET_ME_NOT_BLOOM),
 ];
 
 export const FLOWER_DRAWINGS = {

@@ -19,11 +19,11 @@ import {
   drawLine,
   drawLobedLeaf,
   drawShape,
-  placeShapes,
+  transformShapes,
 } from './shapes';
 
 const leek = [
-  placeShapes(
+  transformShapes(
     [15, 17, 40],
     drawShape(TEAL, 'M-3 3Q-4-5-9-11L-5-13.5Q-1-7 1 1Z'),
     drawShape(TEAL, 'M3 3Q4-5 9-11L5-13.5Q1-7-1 1Z'),
@@ -70,12 +70,12 @@ const cauliflower = [
     [16, 14.5],
   ]),
   drawLine(CREAM, 0.9, 'M12.5 12.5q1.3-1.6 3-.6M17.5 14.5q1.3-1.4 2.8-.4'),
-  placeShapes([17, 28.5, -46, 1.5], drawLeaf(MID_GREEN, LIME)),
-  placeShapes([15, 28.5, 46, 1.5], drawLeaf(GREEN, LIME)),
+  transformShapes([17, 28.5, -46, 1.5], drawLeaf(MID_GREEN, LIME)),
+  transformShapes([15, 28.5, 46, 1.5], drawLeaf(GREEN, LIME)),
 ];
 
 const kale = [
-  placeShapes(
+  transformShapes(
     [17, 15, 35],
     drawDots(TEAL, 3.3, [
       [0, -11],
@@ -104,9 +104,9 @@ const drawChardLeaf = (color, stemColor) =>
   drawLine(stemColor, 1, 'M0-11V-23M0-12l-3-3M0-12l3-3M0-17l-2.6-3M0-17l2.6-3');
 
 const chard = [
-  placeShapes([15, 30, -22, 0.9], drawChardLeaf(MID_GREEN, YELLOW)),
-  placeShapes([17, 30, 22, 0.9], drawChardLeaf(MID_GREEN, ORANGE)),
-  placeShapes([16, 30, 0, 1.03], drawChardLeaf(TEAL, RED)),
+  transformShapes([15, 30, -22, 0.9], drawChardLeaf(MID_GREEN, YELLOW)),
+  transformShapes([17, 30, 22, 0.9], drawChardLeaf(MID_GREEN, ORANGE)),
+  transformShapes([16, 30, 0, 1.03], drawChardLeaf(TEAL, RED)),
 ];
 
 const drawSpinachLeaf = (color, veinColor) =>
@@ -119,20 +119,20 @@ const drawSpinachLeaf = (color, veinColor) =>
   );
 
 const spinach = [
-  placeShapes([16, 29, -18, 1.18], drawSpinachLeaf(DARK_GREEN, GREEN)),
-  placeShapes([13, 29, 36, 1.02], drawSpinachLeaf(GREEN, DARK_GREEN)),
+  transformShapes([16, 29, -18, 1.18], drawSpinachLeaf(DARK_GREEN, GREEN)),
+  transformShapes([13, 29, 36, 1.02], drawSpinachLeaf(GREEN, DARK_GREEN)),
 ];
 
 const celery = [
-  placeShapes([10, 12, -35, 1.1], drawLobedLeaf(DARK_GREEN)),
-  placeShapes([22, 12, 35, 1.1], drawLobedLeaf(DARK_GREEN)),
+  transformShapes([10, 12, -35, 1.1], drawLobedLeaf(DARK_GREEN)),
+  transformShapes([22, 12, 35, 1.1], drawLobedLeaf(DARK_GREEN)),
   drawLine(MID_GREEN, 3.4, 'M10.5 12Q13 19 12.7 26.5M21.5 12Q19 19 19.3 26.5'),
   drawShape(
     GREEN,
     'M14 10H18Q18 20 20.5 26C21.5 31.5 10.5 31.5 11.5 26Q14 20 14 10Z',
   ),
   drawLine(LIME, 0.9, 'M15.3 15Q15.2 22 14.3 27M16.7 15Q16.8 22 17.7 27'),
-  placeShapes([16, 11, 0, 1.2], drawLobedLeaf(MID_GREEN)),
+  transformShapes([16, 11, 0, 1.2], drawLobedLeaf(MID_GREEN)),
 ];
 
 const FENNEL_FROND = drawLine(
@@ -142,9 +142,9 @@ const FENNEL_FROND = drawLine(
 );
 
 const fennel = [
-  placeShapes([9.5, 10.5, -28], FENNEL_FROND),
-  placeShapes([16, 9], FENNEL_FROND),
-  placeShapes([22.5, 10.5, 28], FENNEL_FROND),
+  transformShapes([9.5, 10.5, -28], FENNEL_FROND),
+  transformShapes([16, 9], FENNEL_FROND),
+  transformShapes([22.5, 10.5, 28], FENNEL_FROND),
   drawLine(GREEN, 2.8, 'M12.5 18 9.5 10.5M16 18V9M19.5 18l3-7.5'),
   drawShape(
     LIME,

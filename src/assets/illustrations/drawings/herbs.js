@@ -16,16 +16,16 @@ import {
   drawLine,
   drawRing,
   drawShape,
-  placeShapes,
+  transformShapes,
 } from './shapes';
 
 const basil = [
   drawLine(DARK_GREEN, 1.6, 'M16 12V29.5'),
-  placeShapes([16, 23, -72, 1.2], drawLeaf(DARK_GREEN, GREEN)),
-  placeShapes([16, 23, 72, 1.2], drawLeaf(DARK_GREEN, GREEN)),
-  placeShapes([16, 15, -52], drawLeaf(MID_GREEN, LIME)),
-  placeShapes([16, 15, 52], drawLeaf(MID_GREEN, LIME)),
-  placeShapes([16, 13, 0, 0.92], drawLeaf(GREEN, DARK_GREEN)),
+  transformShapes([16, 23, -72, 1.2], drawLeaf(DARK_GREEN, GREEN)),
+  transformShapes([16, 23, 72, 1.2], drawLeaf(DARK_GREEN, GREEN)),
+  transformShapes([16, 15, -52], drawLeaf(MID_GREEN, LIME)),
+  transformShapes([16, 15, 52], drawLeaf(MID_GREEN, LIME)),
+  transformShapes([16, 13, 0, 0.92], drawLeaf(GREEN, DARK_GREEN)),
 ];
 
 const PARSLEY_LOBE =
@@ -34,7 +34,7 @@ const PARSLEY_LOBE =
 const drawParsleyLeaf = color =>
   [-62, 0, 62]
     .map(angle =>
-      placeShapes(
+      transformShapes(
         [0, 0, angle],
         drawShape(color, PARSLEY_LOBE),
         drawLine(color, 0.9, PARSLEY_LOBE),
@@ -44,9 +44,9 @@ const drawParsleyLeaf = color =>
 
 const parsley = [
   drawLine(MID_GREEN, 1.3, 'M16 30V10M16 26Q14 22 10 19.5M16 26Q18 22 22 19.5'),
-  placeShapes([10, 19.5, -52, 0.95], drawParsleyLeaf(DARK_GREEN)),
-  placeShapes([22, 19.5, 52, 0.95], drawParsleyLeaf(DARK_GREEN)),
-  placeShapes([16, 11, 0, 1.1], drawParsleyLeaf(MID_GREEN)),
+  transformShapes([10, 19.5, -52, 0.95], drawParsleyLeaf(DARK_GREEN)),
+  transformShapes([22, 19.5, 52, 0.95], drawParsleyLeaf(DARK_GREEN)),
+  transformShapes([16, 11, 0, 1.1], drawParsleyLeaf(MID_GREEN)),
 ];
 
 const CHIVE_FLOWER =
@@ -60,8 +60,8 @@ const chives = [
     'M13 29.5Q13 20 5 13M15.5 29.5Q16 14 15.5 3M19 29.5Q19 21 27 15',
   ),
   drawLine(DARK_GREEN, 1.5, 'M14.3 29.5Q15 18 10 8M17.5 29.5Q17 18 22 9'),
-  placeShapes([9.5, 7], CHIVE_FLOWER),
-  placeShapes([22.5, 8], CHIVE_FLOWER),
+  transformShapes([9.5, 7], CHIVE_FLOWER),
+  transformShapes([22.5, 8], CHIVE_FLOWER),
   drawLine(TAN, 2, 'M13 24H19'),
 ];
 
@@ -79,11 +79,11 @@ const DILL_RAY =
   drawEllipse(YELLOW, 0, -11.7, 1.5);
 
 const dill = [
-  placeShapes([16, 28, -62], DILL_FROND),
-  placeShapes([16, 28, 62], DILL_FROND),
+  transformShapes([16, 28, -62], DILL_FROND),
+  transformShapes([16, 28, 62], DILL_FROND),
   drawLine(DARK_GREEN, 1.4, 'M16 15V30'),
   ...[-64, -32, 0, 32, 64].map(angle =>
-    placeShapes([16, 15.5, angle], DILL_RAY),
+    transformShapes([16, 15.5, angle], DILL_RAY),
   ),
 ];
 
@@ -93,7 +93,7 @@ const LAVENDER_SPIKE =
     .map((y, index) =>
       [-42, 42]
         .map(angle =>
-          placeShapes(
+          transformShapes(
             [0, y, angle],
             drawEllipse(index % 2 ? LILAC : PURPLE, 0, -1.7, 1.3, 2),
           ),
@@ -104,9 +104,9 @@ const LAVENDER_SPIKE =
   drawEllipse(PURPLE, 0, -26, 1.3, 2);
 
 const lavender = [
-  placeShapes([15, 30, -23, 0.92], LAVENDER_SPIKE),
-  placeShapes([17, 30, 23, 0.92], LAVENDER_SPIKE),
-  placeShapes([16, 30], LAVENDER_SPIKE),
+  transformShapes([15, 30, -23, 0.92], LAVENDER_SPIKE),
+  transformShapes([17, 30, 23, 0.92], LAVENDER_SPIKE),
+  transformShapes([16, 30], LAVENDER_SPIKE),
 ];
 
 export const HERB_DRAWINGS = { basil, parsley, chives, dill, lavender };

@@ -11,13 +11,13 @@ export const drawDots = (color, radius, centers) =>
   centers.map(([x, y]) => drawEllipse(color, x, y, radius)).join('');
 
 /** Moves `shapes`, drawn around the origin, to `x`, `y`; `angle` is clockwise. */
-export const placeShapes = ([x, y, angle = 0, scale = 1], ...shapes) =>
+export const transformShapes = ([x, y, angle = 0, scale = 1], ...shapes) =>
   `<g transform="translate(${x} ${y}) rotate(${angle}) scale(${scale})">${shapes.join('')}</g>`;
 
 /** Repeats `shapes` `count` times around the origin. */
 export const drawRing = (count, ...shapes) =>
   Array.from({ length: count }, (_, index) =>
-    placeShapes([0, 0, Math.round((index * 360) / count)], ...shapes),
+    transformShapes([0, 0, Math.round((index * 360) / count)], ...shapes),
   ).join('');
 
 /** Draws a pointed leaf, 12 units long, that grows up from the origin. */

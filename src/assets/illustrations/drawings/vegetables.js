@@ -22,15 +22,15 @@ import {
   drawLeaf,
   drawLine,
   drawShape,
-  placeShapes,
+  transformShapes,
 } from './shapes';
 
 const radish = [
-  placeShapes(
+  transformShapes(
     [18, 14, 35],
-    placeShapes([0, -1, -48, 1], drawLeaf(DARK_GREEN, GREEN)),
-    placeShapes([0, -1, 48, 1], drawLeaf(DARK_GREEN, GREEN)),
-    placeShapes([0, -1, 0, 1.1], drawLeaf(GREEN, DARK_GREEN)),
+    transformShapes([0, -1, -48, 1], drawLeaf(DARK_GREEN, GREEN)),
+    transformShapes([0, -1, 48, 1], drawLeaf(DARK_GREEN, GREEN)),
+    transformShapes([0, -1, 0, 1.1], drawLeaf(GREEN, DARK_GREEN)),
     drawLine(IVORY, 1.2, 'M0 12Q0 15 1.2 17'),
     drawShape(IVORY, 'M-5 9Q-2 12 0 14.5Q2 12 5 9Z'),
     drawShape(
@@ -42,9 +42,9 @@ const radish = [
 ];
 
 const beetroot = [
-  placeShapes([15, 12, -55, 1], drawLeaf(DARK_GREEN, CRIMSON)),
-  placeShapes([17, 12, 55, 1], drawLeaf(DARK_GREEN, CRIMSON)),
-  placeShapes([16, 12, 0, 0.9], drawLeaf(GREEN, CRIMSON)),
+  transformShapes([15, 12, -55, 1], drawLeaf(DARK_GREEN, CRIMSON)),
+  transformShapes([17, 12, 55, 1], drawLeaf(DARK_GREEN, CRIMSON)),
+  transformShapes([16, 12, 0, 0.9], drawLeaf(GREEN, CRIMSON)),
   drawLine(CRIMSON, 1.4, 'M16 14 14.5 11.3M16 14V11M16 14l1.5-2.7'),
   drawShape(
     WINE,
@@ -58,9 +58,9 @@ const beetroot = [
 ];
 
 const turnip = [
-  placeShapes([16, 13, -40], drawLeaf(DARK_GREEN, GREEN)),
-  placeShapes([16, 13, 40], drawLeaf(DARK_GREEN, GREEN)),
-  placeShapes([16, 13, 0, 0.95], drawLeaf(GREEN, DARK_GREEN)),
+  transformShapes([16, 13, -40], drawLeaf(DARK_GREEN, GREEN)),
+  transformShapes([16, 13, 40], drawLeaf(DARK_GREEN, GREEN)),
+  transformShapes([16, 13, 0, 0.95], drawLeaf(GREEN, DARK_GREEN)),
   drawShape(
     IVORY,
     'M6.5 19H25.5C25.5 24 22 26 19.5 26.7Q17 27.5 16 31Q15 27.5 12.5 26.7C10 26 6.5 24 6.5 19Z',
@@ -74,11 +74,11 @@ const turnip = [
 ];
 
 const parsnip = [
-  placeShapes(
+  transformShapes(
     [21, 11, 42],
-    placeShapes([0, 0, -35, 0.7], drawLeaf(DARK_GREEN, DARK_GREEN)),
-    placeShapes([0, 0, 35, 0.7], drawLeaf(DARK_GREEN, DARK_GREEN)),
-    placeShapes([0, 0, 0, 0.85], drawLeaf(GREEN, GREEN)),
+    transformShapes([0, 0, -35, 0.7], drawLeaf(DARK_GREEN, DARK_GREEN)),
+    transformShapes([0, 0, 35, 0.7], drawLeaf(DARK_GREEN, DARK_GREEN)),
+    transformShapes([0, 0, 0, 0.85], drawLeaf(GREEN, GREEN)),
     drawShape(
       TAN,
       'M0-1.5C7-1.5 6.5 3 5.2 7Q2.5 15 .7 24Q0 25.5-.7 24Q-2.5 15-5.2 7C-6.5 3-7-1.5 0-1.5Z',
@@ -94,11 +94,11 @@ const pumpkin = [
   drawEllipse(ORANGE, 12.5, 18.7, 6, 9.7),
   drawEllipse(ORANGE, 19.5, 18.7, 6, 9.7),
   drawEllipse(AMBER, 16, 18.8, 4.4, 10),
-  placeShapes([15.5, 9, -68, 0.62], drawLeaf(GREEN, DARK_GREEN)),
+  transformShapes([15.5, 9, -68, 0.62], drawLeaf(GREEN, DARK_GREEN)),
 ];
 
 const courgette = [
-  placeShapes(
+  transformShapes(
     [16, 16, 45],
     drawLine(GREEN, 3, 'M0-12V-15.5'),
     drawShape(
@@ -119,9 +119,9 @@ const drawBeanPod = (color, seedColor) =>
   drawLine(seedColor, 1.2, 'M-.2 4.5v1.5M-.2 9.5v1.5M.2 14.5l.3 1.5');
 
 const greenBean = [
-  placeShapes([15, 5, 32, 0.95], drawBeanPod(DARK_GREEN, GREEN)),
-  placeShapes([22, 6, 4, 0.95], drawBeanPod(MID_GREEN, LIME)),
-  placeShapes([18.5, 5, 19, 1.02], drawBeanPod(GREEN, LIME)),
+  transformShapes([15, 5, 32, 0.95], drawBeanPod(DARK_GREEN, GREEN)),
+  transformShapes([22, 6, 4, 0.95], drawBeanPod(MID_GREEN, LIME)),
+  transformShapes([18.5, 5, 19, 1.02], drawBeanPod(GREEN, LIME)),
 ];
 
 const drawBract = color =>
@@ -129,15 +129,15 @@ const drawBract = color =>
 
 const artichoke = [
   drawLine(DARK_GREEN, 3.6, 'M16 24V28.5'),
-  placeShapes([16, 13], drawBract(PURPLE)),
-  placeShapes([13.5, 16, -20], drawBract(TEAL)),
-  placeShapes([18.5, 16, 20], drawBract(TEAL)),
-  placeShapes([12, 21, -32], drawBract(DARK_GREEN)),
-  placeShapes([20, 21, 32], drawBract(DARK_GREEN)),
-  placeShapes([16, 20], drawBract(GREEN)),
-  placeShapes([14.5, 25, -48], drawBract(MID_GREEN)),
-  placeShapes([17.5, 25, 48], drawBract(MID_GREEN)),
-  placeShapes([16, 26, 0, 0.8], drawBract(LIME)),
+  transformShapes([16, 13], drawBract(PURPLE)),
+  transformShapes([13.5, 16, -20], drawBract(TEAL)),
+  transformShapes([18.5, 16, 20], drawBract(TEAL)),
+  transformShapes([12, 21, -32], drawBract(DARK_GREEN)),
+  transformShapes([20, 21, 32], drawBract(DARK_GREEN)),
+  transformShapes([16, 20], drawBract(GREEN)),
+  transformShapes([14.5, 25, -48], drawBract(MID_GREEN)),
+  transformShapes([17.5, 25, 48], drawBract(MID_GREEN)),
+  transformShapes([16, 26, 0, 0.8], drawBract(LIME)),
 ];
 
 export const VEGETABLE_DRAWINGS = {
