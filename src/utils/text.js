@@ -1,13 +1,18 @@
 // Unicode decomposition leaves these letters whole.
 const LETTER_REPLACEMENTS = { ß: 'ss', ø: 'o', œ: 'oe', æ: 'ae', ł: 'l' };
+const PLAIN_ASCII_PATTERN = /^[\t -~]*$/;
 
 /** Returns `text` in lower case without accents, for comparing and searching. */
-export const foldText = text =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßøœæł]/g, letter => LETTER_REPLACEMENTS[letter]);
+export const foldText = text => {
+  const lowerCaseText = text.toLowerCase();
+  // Most names need nothing more, and sorting folds every one at each start.
+  return PLAIN_ASCII_PATTERN.test(lowerCaseText)
+    ? lowerCaseText
+    : lowerCaseText
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[ßøœæł]/g, letter => LETTER_REPLACEMENTS[letter]);
+};
 
 /** Orders two strings by code unit, which suits ISO dates and folded text. */
 export const compareStrings = (first, second) => {
