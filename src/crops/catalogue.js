@@ -8,9 +8,15 @@ import hardyAnnuals from './data/hardyAnnuals.json';
 import kitchenHerbs from './data/kitchenHerbs.json';
 import leaves from './data/leaves.json';
 import legumes from './data/legumes.json';
+import medicinalHerbs from './data/medicinalHerbs.json';
 import onions from './data/onions.json';
 import perennials from './data/perennials.json';
 import roots from './data/roots.json';
+import specialityHardyAnnuals from './data/specialityHardyAnnuals.json';
+import specialityHerbs from './data/specialityHerbs.json';
+import specialityLeaves from './data/specialityLeaves.json';
+import specialityPerennials from './data/specialityPerennials.json';
+import specialityTenderAnnuals from './data/specialityTenderAnnuals.json';
 import stems from './data/stems.json';
 import teaAndSpiceHerbs from './data/teaAndSpiceHerbs.json';
 import tenderAnnuals from './data/tenderAnnuals.json';
@@ -31,6 +37,12 @@ const GROUPS = [
   biennials,
   perennials,
   greenManures,
+  medicinalHerbs,
+  specialityHardyAnnuals,
+  specialityHerbs,
+  specialityLeaves,
+  specialityPerennials,
+  specialityTenderAnnuals,
 ];
 
 const splitList = list => list?.split(', ') ?? [];

@@ -13,10 +13,25 @@ const CROPS_BY_ID = new Map(CROPS.map(crop => [crop.id, crop]));
 /** `key` is a folded name without separators, such as "sweetpea". */
 export const findCropByKey = key => CROPS_BY_ID.get(getCropId(key)) ?? null;
 
+const MIN_LOOKALIKE_LENGTH = 4;
+const LOOKALIKE_LETTERS = { i: 'l', l: 'i', 1: 'l', 0: 'o', c: 'e' };
+
+// Even a short name is recognizable with a letter that looks like the right one.
+const findCropByLookalikeKey = key =>
+  Array.from(key, (letter, position) =>
+    findCropByKey(
+      key.slice(0, position) +
+        (LOOKALIKE_LETTERS[letter] ?? letter) +
+        key.slice(position + 1),
+    ),
+  ).find(Boolean) ?? null;
+
 /** Finds a crop with a name of `wordCount` words one edit away from `key`. */
 export const findCropBySimilarKey = (key, wordCount) => {
   if (key.length < MIN_FUZZY_LENGTH) {
-    return null;
+    return key.length < MIN_LOOKALIKE_LENGTH
+      ? null
+      : findCropByLookalikeKey(key);
   }
   const similarKey = getBucketKeys(key, wordCount)
     .flatMap(listBucket)

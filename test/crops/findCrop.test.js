@@ -45,7 +45,7 @@ test.each([
 test.each([
   ['Balkontomate', 'tomato'],
   ['Tomatenzaad', 'tomato'],
-  ['Sierkool', 'cabbage'],
+  ['Bewaarkool', 'cabbage'],
 ])('finds the crop in the unlisted compound %s', (name, id) => {
   expect(findCrop(name).id).toBe(id);
 });
