@@ -1,8 +1,10 @@
 import { hasTag, readTerms } from './text/terms';
+import { isCapitalized } from './text/tokenize';
 import { groupValues } from './values';
 
 // Bounds the work of the extractors, which search within a sentence.
 const MAX_SENTENCE_LENGTH = 80;
+const MAX_LABEL_LENGTH = 3;
 const SENTENCE_ENDS = ['.', '!', '?', ';', '•', '·', '|'];
 const CLAUSE_MARKS = [',', '(', ')', '-', '/'];
 
@@ -23,13 +25,36 @@ const splitSentences = items => {
 const isInnerHyphen = (items, index) =>
   items[index].text === '-' && items[index - 1]?.end === items[index].start;
 
+// Brackets around a lone measurement open no clause: "cover thinly (5 mm) with soil".
+const enclosesMeasurement = (items, index) =>
+  items[index]?.text === '(' &&
+  items[index + 1]?.unit &&
+  items[index + 2]?.text === ')';
+
+const removeMeasurementBrackets = items =>
+  items.filter(
+    (_, index) =>
+      !enclosesMeasurement(items, index) &&
+      !enclosesMeasurement(items, index - 2),
+  );
+
+// Recognition may join neighbouring cells: "Depth: 1 cm Frost hardy: no".
+const opensLabel = (items, index) =>
+  items[index - 1]?.isValue &&
+  items[index].kind === 'word' &&
+  isCapitalized(items[index].raw) &&
+  items
+    .slice(index + 1, index + 1 + MAX_LABEL_LENGTH)
+    .find(item => item.kind !== 'word')?.text === ':';
+
 // A separator opens its clause, so that "or" and "then" remain visible there.
 const splitClauses = items => {
   const clauses = [[]];
   items.forEach((item, index) => {
     const isSeparator =
       (CLAUSE_MARKS.includes(item.text) && !isInnerHyphen(items, index)) ||
-      hasTag(item, ['and', 'or', 'clauseBreak']);
+      hasTag(item, ['and', 'or', 'clauseBreak']) ||
+      opensLabel(items, index);
     if (isSeparator && clauses.at(-1).some(({ kind }) => kind !== 'mark')) {
       clauses.push([]);
     }
@@ -44,7 +69,9 @@ const splitClauses = items => {
  */
 export const readSentences = (paragraph, languages, options) =>
   splitSentences(
-    groupValues(readTerms(paragraph, languages), paragraph, options),
+    removeMeasurementBrackets(
+      groupValues(readTerms(paragraph, languages), paragraph, options),
+    ),
   ).map(items => ({
     items,
     clauses: splitClauses(items),

@@ -6,8 +6,8 @@ const rotateFrame = ({ left, top, width, height }, degrees) => {
     getRatio((degrees * Math.PI) / 180),
   );
   const [x, y] = [left + width / 2, top + height / 2];
-  const newWidth = width * cosine + height * Math.abs(sine);
-  const newHeight = height * cosine + width * Math.abs(sine);
+  const newWidth = width * Math.abs(cosine) + height * Math.abs(sine);
+  const newHeight = height * Math.abs(cosine) + width * Math.abs(sine);
   return {
     left: Math.round(x * cosine - y * sine - newWidth / 2),
     top: Math.round(x * sine + y * cosine - newHeight / 2),
@@ -42,6 +42,8 @@ export const DISTORTIONS = {
   'no frames': lines => lines.map(({ text }) => ({ text })),
   'skewed by 3°': createSkew(3),
   'skewed by -6°': createSkew(-6),
+  'turned by 90°': createSkew(90),
+  'turned by -90°': createSkew(-90),
   'sideways edge text': addEdgeText,
 };
 

@@ -3,6 +3,7 @@ import {
   countUnknownWords,
   getFirstActivity,
   getLastActivity,
+  hasActivity,
   hasTime,
   isTime,
   MAX_UNKNOWN_WORD_COUNT,
@@ -24,6 +25,13 @@ const findInClause = clause => {
   return isPurpose ? trailing : (leading ?? trailing);
 };
 
+// Alternatives share a verb that follows them: "Im März oder im August säen".
+const findSharedActivity = clause =>
+  opensAlternative(clause) &&
+  !hasActivity(clause.slice(0, clause.findIndex(isTime)))
+    ? getFirstActivity(clause)
+    : null;
+
 // "Sow in March, or in August" and "In March, sow thinly"
 const findInSentence = (clauses, index) => {
   const clause = clauses[index];
@@ -32,7 +40,10 @@ const findInSentence = (clauses, index) => {
     .slice(index + 1)
     .find(other => hasTime(other) || getFirstActivity(other));
   const later =
-    laterClause && !hasTime(laterClause) ? getFirstActivity(laterClause) : null;
+    laterClause &&
+    (hasTime(laterClause)
+      ? findSharedActivity(laterClause)
+      : getFirstActivity(laterClause));
   if (!opensNextStep(clause)) {
     return earlier ?? (hasMethod(clause) && later !== 'sow' ? null : later);
   }
@@ -65,9 +76,19 @@ export const findActivity = (clauses, index, context) => {
   if (ownActivity || isUnrelated) {
     return ownActivity;
   }
+  const sentenceActivity = findInSentence(clauses, index);
+  const earlierItems = clauses.slice(0, index).flat();
+  // "Plants can go outside in May"
+  if (
+    sentenceActivity ||
+    containsTag([...earlierItems, ...clause], ['cultivation'])
+  ) {
+    return sentenceActivity;
+  }
+  const impliesSowing =
+    hasMethod(clause) ||
+    (hasMethod(clauses.flat()) && !hasActivity(earlierItems));
   return (
-    findInSentence(clauses, index) ??
-    findInContext(clauses, index, context) ??
-    (hasMethod(clauses.flat()) ? 'sow' : null)
+    findInContext(clauses, index, context) ?? (impliesSowing ? 'sow' : null)
   );
 };

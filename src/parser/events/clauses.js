@@ -1,4 +1,5 @@
 import { containsTag, hasTag, isUnknownWord } from '../text/terms';
+import { isLimitWord } from '../values/labelledValues';
 
 const ACTIVITIES = [
   'sow',
@@ -27,6 +28,8 @@ export const countUnknownWords = items => items.filter(isUnknownWord).length;
 export const listActivityItems = items =>
   items.filter(item => hasTag(item, ACTIVITIES));
 
+export const hasActivity = items => containsTag(items, ACTIVITIES);
+
 // In "sow early crops in March" the noun "crops" does not make it a harvest.
 export const getFirstActivity = items => {
   const activityItems = listActivityItems(items);
@@ -40,6 +43,10 @@ export const getLastActivity = items => getFirstActivity([...items].reverse());
 // Cover outweighs the open air: "outside in a cold frame" is indoor sowing.
 export const getMethod = items =>
   METHODS.find(method => containsTag(items, [method]));
+
+// Pots and trays suggest a method without stating one.
+export const isStatedMethod = method =>
+  method === 'indoor' || method === 'outdoor';
 
 export const opensAlternative = clause =>
   clause[0].text === '/' || containsTag(clause.slice(0, 2), ['or', 'and']);
@@ -61,7 +68,13 @@ export const splitAtTimes = clause => {
       return true;
     }
     if (!isLabelFirst) {
-      return isTime(item) && part.slice(part.findIndex(isTime)).some(isKeyword);
+      const label = part.slice(part.findIndex(isTime));
+      // "A March sowing will crop from June"
+      return isTime(item)
+        ? label.some(isKeyword) && !isLimitWord(label.at(-1))
+        : hasActivity([item]) &&
+            hasActivity(label) &&
+            hasTime(clause.slice(index));
     }
     const isNewLabel =
       hasTag(item, ACTIVITIES) || (hasTag(item, METHODS) && getMethod(part));
@@ -69,7 +82,16 @@ export const splitAtTimes = clause => {
   };
   const parts = [[]];
   clause.forEach((item, index) => {
-    if (hasTime(parts.at(-1)) && startsPart(parts.at(-1), index)) {
+    // "Crops in July from an April sowing"
+    const describesSowing =
+      isTime(item) &&
+      ['a', 'an'].includes(item.firstTerm.text) &&
+      clause[index + 1]?.tags.sow;
+    const part = parts.at(-1);
+    if (
+      (index > 0 && describesSowing) ||
+      (hasTime(part) && startsPart(part, index))
+    ) {
       parts.push([]);
     }
     parts.at(-1).push(item);

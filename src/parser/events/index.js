@@ -5,6 +5,7 @@ import {
   getLastActivity,
   getMethod,
   hasTime,
+  isStatedMethod,
   isTime,
   MAX_UNKNOWN_WORD_COUNT,
   opensAlternative,
@@ -58,8 +59,8 @@ const isHeading = items =>
 /** Returns the activity and method that the next sentence may continue. */
 const getNextContext = ({ items }, context, events) => {
   const [activity, method] = [getLastActivity(items), getMethod(items)];
-  if (isHeading(items) && (activity || method)) {
-    return { isHeading: true, activity, method };
+  if (isHeading(items) && (activity || isStatedMethod(method))) {
+    return { isHeading: true, activity: activity ?? 'sow', method };
   }
   if (events.length > 0) {
     return context.isHeading && !activity

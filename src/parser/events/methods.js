@@ -1,16 +1,13 @@
 import { hasTag } from '../text/terms';
 import {
   getMethod,
+  hasActivity,
   hasTime,
+  isStatedMethod,
   listActivityItems,
   opensAlternative,
   opensNextStep,
 } from './clauses';
-
-// Pots and trays suggest a method without stating one.
-const isStated = method => method === 'indoor' || method === 'outdoor';
-
-const hasActivity = items => listActivityItems(items).length > 0;
 
 const isAboutSowing = clause =>
   listActivityItems(clause).every(item => hasTag(item, ['sow', 'plant']));
@@ -29,19 +26,23 @@ const listQualifiers = (clauses, isInScope) => {
  */
 export const findMethods = (clauses, index, usedClauses) => {
   const clause = clauses[index];
-  const earlierItems = listQualifiers(
+  const earlierClauses = listQualifiers(
     clauses.slice(0, index).reverse(),
     other => isAboutSowing(other) && !usedClauses.has(other),
-  ).flat();
+  );
+  const earlierItems = earlierClauses.flat();
   const [earlierMethod, ownMethod] = [earlierItems, clause].map(getMethod);
-  if (isStated(ownMethod)) {
+  if (isStatedMethod(ownMethod)) {
     // "indoors or outdoors from March to May"
     const isShared =
       earlierMethod && opensAlternative(clause) && !hasActivity(clause);
     return isShared ? [earlierMethod, ownMethod] : [ownMethod];
   }
-  if (isStated(earlierMethod)) {
-    return [earlierMethod];
+  if (isStatedMethod(earlierMethod)) {
+    // "indoors or outdoors, from March to May"
+    return opensAlternative(earlierClauses[0])
+      ? earlierClauses.map(getMethod).filter(isStatedMethod)
+      : [earlierMethod];
   }
   const needsVerb = !hasActivity([...earlierItems, ...clause]);
   const laterClauses = listQualifiers(
@@ -49,10 +50,10 @@ export const findMethods = (clauses, index, usedClauses) => {
     other =>
       !opensNextStep(other) &&
       (!hasActivity(other) ||
-        (needsVerb && isAboutSowing(other) && !opensAlternative(other))),
+        (needsVerb && isAboutSowing(other) && !other[0].tags.or)),
   );
   laterClauses.forEach(other => usedClauses.add(other));
-  const laterMethods = laterClauses.map(getMethod).filter(isStated);
+  const laterMethods = laterClauses.map(getMethod).filter(isStatedMethod);
   return laterMethods.length > 0
     ? laterMethods
     : [ownMethod ?? earlierMethod ?? getMethod(laterClauses.flat())].filter(

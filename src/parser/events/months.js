@@ -1,5 +1,6 @@
 import { expandMonthRange, shiftMonth } from '../../utils/months';
 import { containsTag, hasTag, isUnknownWord } from '../text/terms';
+import { isLimitWord } from '../values/labelledValues';
 
 // A season is also an adjective: "winter lettuce", "for a summer crop".
 const isSeasonOfEvent = ({ time, before, after }) => {
@@ -18,15 +19,6 @@ const isSeasonOfEvent = ({ time, before, after }) => {
   return !precedesNoun && !(previous && isUnknownWord(previous));
 };
 
-const isEndOnly = ({ before }) => {
-  const previous = before.at(-1);
-  return (
-    previous?.kind === 'word' &&
-    (previous.tags.before ||
-      (previous.tags.rangeTo && !previous.tags.timePreposition))
-  );
-};
-
 const isOpenEnded = ({ time, before, after }) =>
   !time.isRange &&
   !time.isSeason &&
@@ -38,30 +30,36 @@ const getMonths = event => {
   return isOpenEnded(event) ? [months[0], shiftMonth(months[0], 1)] : months;
 };
 
+// "from March, under glass, until May" and "after the last frost until July"
+const closesRange = (event, previous) =>
+  event.time.months &&
+  previous?.sentence === event.sentence &&
+  previous.activity === event.activity &&
+  !previous.time.isRange &&
+  !containsTag(event.before, ['or']) &&
+  event.before.at(-1).tags.rangeTo;
+
+const closeRange = (event, endMonth) =>
+  event.months
+    ? {
+        ...event,
+        time: { ...event.time, isApproximate: false },
+        months: expandMonthRange(event.months[0], endMonth),
+      }
+    : { ...event, endMonth };
+
 /**
- * Gives each event with a printed period its `months`, and drops the events whose
- * time is only a limit ("before June") or no time at all.
+ * Gives each event with a printed period its `months`, and a frost timing that lasts
+ * until a month its `endMonth`. Drops the events whose time is only a limit ("before
+ * June") or no time at all.
  */
 export const resolveMonths = events => {
   const resolved = [];
   for (const event of events) {
     const { time } = event;
-    const previous = resolved.at(-1);
-    if (isEndOnly(event)) {
-      // "from March, under glass, until May"
-      const closesRange =
-        time.months &&
-        previous?.months &&
-        previous.sentence === event.sentence &&
-        previous.activity === event.activity &&
-        !previous.time.isRange &&
-        !containsTag(event.before, ['or']) &&
-        event.before.at(-1).tags.rangeTo;
-      if (closesRange) {
-        previous.months = expandMonthRange(
-          previous.months[0],
-          time.months.at(-1),
-        );
+    if (isLimitWord(event.before.at(-1))) {
+      if (closesRange(event, resolved.at(-1))) {
+        resolved.push(closeRange(resolved.pop(), time.months.at(-1)));
       }
     } else if (time.kind === 'timing') {
       resolved.push(event);

@@ -29,6 +29,11 @@ const isOtherDuration = ({ value, clause, index, sentence: { items } }) => {
 
 const getRank = mention => {
   const { value, clause, sentence } = mention;
+  // "After germination (10 days), thin to 5 cm"
+  const lead = sentence.items.slice(0, sentence.items.indexOf(value)).slice(-2);
+  if (value.isBracketed && containsTag(lead, ['sinceGermination'])) {
+    return RANKS.inSentence;
+  }
   const ownTopic = findNearest(clause, value, TOPIC_TAGS);
   if (ownTopic) {
     return ownTopic.tags.germinate ? RANKS.inClause : null;

@@ -74,16 +74,19 @@ const isOtherMeasurement = ({ value, clause, prefix, suffix }) =>
 const isCover = ({ value, clause, prefix, suffix }) =>
   value.lengthMm <= MAX_COVER_MM &&
   (containsTag(clause, ['cover']) ||
-    containsTag(suffix.slice(0, 3), ['soil'])) &&
+    (containsTag(suffix.slice(0, 3), ['soil']) &&
+      !containsTag(prefix, ['harvest']))) &&
   !containsTag(
     [...prefix, ...suffix],
     ['spacing', 'rowSpacing', 'plantSpacing', 'thin'],
   );
 
-// "Thin when 5 cm" gives a height.
+// "Thin when 5 cm" gives a height, and "at the 4 leaf stage to 5 cm" does not.
 const isCondition = prefix =>
-  prefix.findLast(item =>
-    hasTag(item, ['condition', 'thin', 'transplant', 'spacing']),
+  prefix.findLast(
+    item =>
+      item.kind === 'number' ||
+      hasTag(item, ['condition', 'thin', 'transplant', 'spacing']),
   )?.tags.condition;
 
 // Without a keyword of its own, a length takes its role from the verb.
@@ -138,6 +141,10 @@ const findRole = (context, suffixKeyword) => {
   }
   const suffixRole = getRole(suffixKeyword, SUFFIX_ROLES);
   const prefixRole = findPrefixRole(context.prefix);
+  // "on 2 ft plants" is a height, and "10 cm plants, 30 cm rows" a distance.
+  if (suffixKeyword?.tags.noun && !context.hasRows) {
+    return 'size';
+  }
   if (suffixRole) {
     return suffixRole === 'spacing' && SPACING_SUBJECTS.includes(prefixRole)
       ? prefixRole
@@ -167,6 +174,7 @@ export const listLengthRoles = ({ items, clauses }) => {
         prefix: items.slice(startIndex, index),
         suffix: nextIndex < 0 ? rest : rest.slice(0, nextIndex),
         hasNextLength: nextIndex >= 0,
+        hasRows: containsTag(items, ['row']),
       };
       const suffixKeyword = findSuffixKeyword(context);
       unusedIndex = items.indexOf(suffixKeyword ?? value) + 1;

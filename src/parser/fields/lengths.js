@@ -81,7 +81,10 @@ const listCandidates = length => {
   if (!role || role === 'size' || isTemporary) {
     return [];
   }
-  if (role === 'depth' || role === 'cover') {
+  // No rows are this close together, so "in 1 cm drills" gives their depth.
+  const isDrillDepth =
+    role === 'row' && value.lengthMm < PLAUSIBLE_RANGE_MM.rowSpacingMm[0];
+  if (role === 'depth' || role === 'cover' || isDrillDepth) {
     const isOfSeedling =
       containsTag(clause, ['transplant']) && !containsTag(clause, ['sow']);
     return isOfSeedling

@@ -2,7 +2,7 @@ import { getLastDateOfMonth, getYear } from '../../utils/dates';
 import { pickBest } from '../ranking';
 import { listValues } from '../sentences';
 import { containsTag, hasTag, isUnknownWord } from '../text/terms';
-import { DATE_TAGS } from '../values/labelledValues';
+import { DATE_TAGS, isLimitWord } from '../values/labelledValues';
 
 const MIN_YEAR = 1980;
 const MAX_YEAR = 2060;
@@ -19,6 +19,14 @@ const INSTRUCTION_TAGS = [
   'row',
 ];
 
+// Whatever the rest of its label, "until 12/2028" ends the seed's life.
+const getDateRole = earlierItems => {
+  const label = earlierItems.findLast(
+    item => hasTag(item, DATE_TAGS) || isLimitWord(item),
+  );
+  return label && (DATE_TAGS.find(tag => label.tags[tag]) ?? 'bestBefore');
+};
+
 /** Extracts `bestBefore` and `packedYear`. */
 export const extractDates = sentences => {
   // A packet in inches or Fahrenheit is American, and writes the month first.
@@ -28,14 +36,12 @@ export const extractDates = sentences => {
   const dates = listValues(sentences, 'date')
     .map(({ value, sentence: { items } }) => ({
       date: isMonthFirst ? value.monthFirst : value.dayFirst,
-      label: items
-        .slice(0, items.indexOf(value))
-        .findLast(item => hasTag(item, DATE_TAGS)),
+      role: getDateRole(items.slice(0, items.indexOf(value))),
     }))
     .filter(
       ({ date }) => getYear(date) >= MIN_YEAR && getYear(date) <= MAX_YEAR,
     );
-  const findDate = tag => dates.find(({ label }) => label?.tags[tag])?.date;
+  const findDate = role => dates.find(date => date.role === role)?.date;
   const seasonDate = findDate('packedFor');
   // A season does not stand in for a printed date that could not be read.
   const hasDateLabel = sentences.some(({ items }) =>

@@ -5,6 +5,7 @@ import { findTopic } from './topics';
 
 const MIN_TEMPERATURE_C = 1;
 const MAX_TEMPERATURE_C = 40;
+const MAX_BOUND_DISTANCE = 4;
 
 const SOWING_TAGS = ['germinate', 'sow', 'plant'];
 const TOPIC_TAGS = [
@@ -25,6 +26,10 @@ const HINT_TAGS = [
 const WEIGHTS = { namesGermination: 8, hasBothBounds: 4, isOptimum: 2 };
 
 const isAboutSowing = ({ value, clause, sentence: { items } }, topic) => {
+  // A range that stands alone is the caption of a thermometer.
+  if (items.length === 1 && !topic) {
+    return value.minC < value.maxC;
+  }
   // In "keep at 21 °C, and 15 °C at night" the night concerns only the second value.
   const isLaterTopic =
     topic?.tags.otherTemperature && items.indexOf(topic) > items.indexOf(value);
@@ -51,8 +56,8 @@ const isPlausible = ({ value: { minC, maxC, firstTerm }, sentence }) => {
 /** Returns 'minimum' or 'maximum' when a single value is only one bound, else null. */
 const getBound = ({ value, clause, index }) => {
   const neighbours = [
-    ...clause.slice(Math.max(index - 3, 0), index).reverse(),
-    ...clause.slice(index + 1, index + 3).filter(item => item.tags.postfix),
+    ...clause.slice(index + 1, index + 2).filter(item => item.tags.postfix),
+    ...clause.slice(Math.max(index - MAX_BOUND_DISTANCE, 0), index).reverse(),
   ];
   const keyword = neighbours.find(
     item => item.isValue || hasTag(item, ['minimum', 'from', 'maximum']),

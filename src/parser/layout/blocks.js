@@ -1,8 +1,10 @@
 import { isCapitalized } from '../text/tokenize';
+import { isLabelAndValue } from './continuation';
 import { getOverlap, NEIGHBOUR_COUNT } from './geometry';
 
 // Distances in line heights.
 const MAX_LINE_PITCH = 3.2;
+const MAX_TABLE_PITCH = 5;
 const MAX_WORD_GAP = 0.6;
 const MAX_STRETCHED_WORD_GAP = 2.5;
 
@@ -70,6 +72,10 @@ const getPitch = (upper, lower) =>
   (lower.box.centreY - upper.box.centreY) /
   Math.max(upper.box.height, lower.box.height);
 
+const isWithinReach = (upper, lower) =>
+  getPitch(upper, lower) <
+  (isLabelAndValue(upper, lower) ? MAX_TABLE_PITCH : MAX_LINE_PITCH);
+
 /** Groups rows of lines into blocks: columns of lines that follow one another. */
 export const groupIntoBlocks = rows => {
   if (!rows[0]?.[0].box) {
@@ -87,7 +93,7 @@ export const groupIntoBlocks = rows => {
       // A line that spans several columns continues none of them.
       const isContinued =
         nearest &&
-        getPitch(nearest.at(-1), line) < MAX_LINE_PITCH &&
+        isWithinReach(nearest.at(-1), line) &&
         !(
           blocksAbove.length > 1 &&
           getPitch(blocksAbove.at(-2).at(-1), nearest.at(-1)) < 0.5

@@ -1,6 +1,6 @@
+import { isSideways, rotateUpright } from './orientation';
 import { estimateSkew } from './skew';
 
-const MIN_SIDEWAYS_TEXT_LENGTH = 4;
 const MIN_HEIGHT_SHARE = 0.4;
 const NARROW_CHARACTERS = /[ iljtfrI.,:'!-]/g;
 const WIDE_CHARACTERS = /[A-HK-Zmw]/g;
@@ -12,9 +12,6 @@ export const getMedian = values =>
   [...values].sort((first, second) => first - second)[
     Math.floor(values.length / 2)
   ];
-
-const isSideways = ({ text, frame }) =>
-  text.length >= MIN_SIDEWAYS_TEXT_LENGTH && frame.height > frame.width * 1.2;
 
 const toUprightBox = (frame, { marginSlope, rowSlope }) => {
   const centreX = frame.left + frame.width / 2;
@@ -45,23 +42,16 @@ const estimateFontSize = (text, width, height) => {
 /**
  * Gives each line a `box` without skew and a `fontSize`, both null when unknown.
  * Text that runs along an edge is returned apart, in `edgeLines`. When a frame is
- * missing or the whole photo is sideways, lines get no box and keep their order.
+ * missing, lines get no box and keep their order.
  */
 export const measureLines = lines => {
   const toUnmeasured = ({ text }) => ({ text, box: null, fontSize: null });
   if (!lines.every(line => line.frame)) {
     return { bodyLines: lines.map(toUnmeasured), edgeLines: [] };
   }
-  const sidewaysLines = lines.filter(isSideways);
-  if (sidewaysLines.length > lines.length * 0.6) {
-    const bodyLines = lines.map(({ text, frame }) => ({
-      text,
-      box: null,
-      fontSize: estimateFontSize(text, frame.height, frame.width),
-    }));
-    return { bodyLines, edgeLines: [] };
-  }
-  const uprightLines = lines.filter(line => !isSideways(line));
+  const rotatedLines = rotateUpright(lines);
+  const sidewaysLines = rotatedLines.filter(isSideways);
+  const uprightLines = rotatedLines.filter(line => !isSideways(line));
   const skew = estimateSkew(uprightLines);
   const bodyLines = uprightLines.map(({ text, frame }) => {
     const box = toUprightBox(frame, skew);

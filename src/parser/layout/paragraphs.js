@@ -1,183 +1,15 @@
-import { containsTag, hasTag } from '../text/terms';
-import { isCapitalized, isUpperCase, LETTER } from '../text/tokenize';
-import { isQuantityUnit, isValueTerm, LABEL_END, TOPIC_TAGS } from './roles';
+import { hasTag } from '../text/terms';
+import { LETTER } from '../text/tokenize';
+import {
+  continuesLine,
+  getRight,
+  isLabelAndValue,
+  isSecondPeriod,
+  LEADING_TAGS,
+} from './continuation';
+import { isValueTerm, LABEL_END } from './roles';
 
 const HYPHENATED_END = new RegExp(`[${LETTER}]-$`);
-const BULLET = /^([•·*+>■●-]|\d[.)]) /;
-const OPEN_END = /[,:;(/&-]$/;
-const CLOSED_END = /[.!?]$/;
-const MIN_PROSE_TERM_COUNT = 4;
-const MAX_LABEL_TERM_COUNT = 5;
-const MAX_LABELLED_TERM_COUNT = 8;
-
-// Words that cannot end a sentence, and words that cannot start one.
-const LEADING_TAGS = [
-  'rangeTo',
-  'and',
-  'or',
-  'between',
-  'from',
-  'before',
-  'after',
-  'timePreposition',
-  'article',
-  'periodPart',
-  'approximately',
-  'every',
-  'lastFrost',
-  'firstFrost',
-];
-const TRAILING_TAGS = [
-  'rangeTo',
-  'and',
-  'or',
-  'before',
-  'after',
-  'frost',
-  'eachWay',
-  'postfix',
-];
-const DATE_LABEL_TAGS = ['bestBefore', 'packedFor', 'packed'];
-
-const startsWithLabel = ({ terms }) => {
-  const endIndex = terms
-    .slice(0, MAX_LABEL_TERM_COUNT)
-    .findIndex(term => isValueTerm(term) || '.,:'.includes(term.text));
-  return (
-    terms[endIndex]?.text === ':' ||
-    (endIndex > 0 &&
-      isValueTerm(terms[endIndex]) &&
-      hasTag(terms[0], TOPIC_TAGS) &&
-      !terms[0].tags.postfix)
-  );
-};
-
-const endsWithValue = ({ terms }) =>
-  isValueTerm(terms.at(-1)) ||
-  Boolean(terms.at(-1).tags.unit && terms.at(-2)?.kind === 'number');
-
-const isLabelAndValue = (previous, line) =>
-  previous.role === 'label' && line.role === 'value';
-
-// Without a frame, a line is as wide as its number of characters.
-const getRight = line => line.box?.right ?? line.text.length;
-
-// The first word of `line` would not have fitted at the end of `previous`.
-const isFullLine = (previous, line, rightMargin) => {
-  const isLabelled =
-    previous.text.includes(':') &&
-    previous.terms.length <= MAX_LABELLED_TERM_COUNT;
-  const characterWidth = line.box
-    ? (line.box.right - line.box.left) / line.text.length
-    : 1;
-  const wordLength = line.text.split(' ')[0].length + 2;
-  return (
-    !isLabelled &&
-    getRight(previous) + wordLength * characterWidth > rightMargin
-  );
-};
-
-// German nouns and text in capitals start with a capital in mid-sentence.
-const continuesProse = (previous, line, rightMargin) => {
-  const [first] = line.terms;
-  const lead = line.terms.slice(0, 3);
-  const isAllCapitals = isUpperCase(line.text);
-  if (first.kind === 'word' && !isCapitalized(first.raw)) {
-    return true;
-  }
-  if (isAllCapitals && hasTag(first, TRAILING_TAGS)) {
-    return !startsWithLabel(line);
-  }
-  const startsSentence =
-    !isAllCapitals &&
-    hasTag(first, [
-      ...LEADING_TAGS,
-      'common',
-      'sow',
-      'plant',
-      'thin',
-      'transplant',
-    ]);
-  if (startsSentence || previous.isLabelled) {
-    return false;
-  }
-  const isLong = previous.terms.length >= MIN_PROSE_TERM_COUNT;
-  const isFullProse = isLong && isFullLine(previous, line, rightMargin);
-  if (endsWithValue(previous)) {
-    return (
-      isFullProse &&
-      !lead.some(isQuantityUnit) &&
-      line.role !== 'label' &&
-      !startsWithLabel(line)
-    );
-  }
-  return (
-    (previous.terms.at(-1).tags.common && !startsWithLabel(line)) ||
-    (isFullProse &&
-      !lead.some(term => term.text === ':' || isQuantityUnit(term)) &&
-      (line.role !== 'label' || CLOSED_END.test(line.text))) ||
-    (isLong &&
-      line.role === 'value' &&
-      !containsTag(lead, ['indoor', 'outdoor']) &&
-      !lead.some(isQuantityUnit))
-  );
-};
-
-const continuesAfterDot = (previous, line) => {
-  const [word, first] = [previous.terms.at(-2), line.terms[0]];
-  return (
-    Boolean(word && hasTag(word, ['abbreviation', 'month'])) &&
-    (first.kind === 'number'
-      ? !word.tags.month && !word.tags.unit
-      : !isCapitalized(first.raw) || hasTag(first, TRAILING_TAGS))
-  );
-};
-
-// "Days to harvest" after a number is a new label, and "cm deep" is not.
-const isWrappedAmount = line =>
-  !BULLET.test(line.text) &&
-  !line.isLabelled &&
-  !(
-    line.role === 'label' &&
-    line.terms[0].tags.unit === 'day' &&
-    isCapitalized(line.text)
-  );
-
-const continuesLine = (previous, line, rightMargin) => {
-  const [last, first] = [previous.terms.at(-1), line.terms[0]];
-  if (
-    last.kind === 'number' &&
-    (first.tags.unit || first.tags.rangeTo) &&
-    !startsWithLabel(line)
-  ) {
-    return isWrappedAmount(line);
-  }
-  if (
-    line.isLabelled ||
-    (BULLET.test(line.text) && !hasTag(last, LEADING_TAGS))
-  ) {
-    return false;
-  }
-  if (isLabelAndValue(previous, line)) {
-    return true;
-  }
-  if (CLOSED_END.test(previous.text)) {
-    return continuesAfterDot(previous, line);
-  }
-  if (
-    startsWithLabel(line) &&
-    (endsWithValue(previous) || previous.role === 'label')
-  ) {
-    return false;
-  }
-  return (
-    OPEN_END.test(previous.text) ||
-    first.text === '(' ||
-    (hasTag(last, DATE_LABEL_TAGS) && line.role === 'value') ||
-    (hasTag(last, LEADING_TAGS) && !endsWithValue(previous)) ||
-    continuesProse(previous, line, rightMargin)
-  );
-};
 
 const isBrokenWord = (previous, line) =>
   HYPHENATED_END.test(previous.text) &&
@@ -206,7 +38,7 @@ export const joinParagraphs = lines => {
     ) {
       parts.push(parts.pop().replace(LABEL_END, ''), ': ', line.text);
     } else {
-      parts.push(' ', line.text);
+      parts.push(isSecondPeriod(previous, line) ? ', ' : ' ', line.text);
     }
   });
   return paragraphs.map(parts => parts.join(''));

@@ -54,7 +54,10 @@ const isProse = (text, terms) =>
   (!text.includes('/') && terms.filter(isUnknownWord).length > 2);
 
 const getRole = (text, terms) => {
-  const valueIndex = terms.findIndex(isValueTerm);
+  const valueIndex = terms.findIndex(
+    (term, index) =>
+      isValueTerm(term) || (term.tags.number && terms[index + 1]?.tags.unit),
+  );
   if (valueIndex < 0) {
     return containsTag(terms, LABEL_TAGS) &&
       isShort(text) &&

@@ -1,5 +1,8 @@
+import { isUnfinished } from './continuation';
 import { getOverlap, NEIGHBOUR_COUNT } from './geometry';
 import { isQuantityUnit, isValueTerm, labelValue } from './roles';
+
+const MIN_WIDE_HEADER_CELL_COUNT = 3;
 
 const findAlignedCell = (row, cell) =>
   row?.slice(0, NEIGHBOUR_COUNT).find(other => getOverlap(other, cell) > 0);
@@ -8,12 +11,31 @@ const isHeaderRow = row =>
   row.filter(cell => cell.role === 'label').length > 1 &&
   row.every(cell => cell.role !== 'value');
 
-// In columns of stacked labels and values, a label may chance to be level with
-// the value of the next column.
-const isStacked = (rows, rowIndex, label, value) =>
-  !label.text.endsWith(':') &&
-  findAlignedCell(rows[rowIndex + 1], label)?.role === 'value' &&
-  findAlignedCell(rows[rowIndex - 1], value)?.role === 'label';
+// A header that wraps puts a row between its neighbours and their values.
+const findCellAbove = (rows, rowIndex, cell) =>
+  findAlignedCell(rows[rowIndex - 1], cell) ??
+  findAlignedCell(rows[rowIndex - 2], cell);
+
+const isUnderWideHeader = (rows, rowIndex, cell) =>
+  rows[rowIndex - 1]?.length >= MIN_WIDE_HEADER_CELL_COUNT &&
+  isHeaderRow(rows[rowIndex - 1]) &&
+  findAlignedCell(rows[rowIndex - 1], cell)?.role === 'label';
+
+// In a column of stacked labels and values, a label may chance to be level with a
+// line of the next column.
+const isStacked = (rows, rowIndex, label, cell) => {
+  const isOwnValue = other =>
+    other?.role === 'value' && getOverlap(other, cell) <= 0;
+  const isCellLabelled =
+    !label.text.endsWith(':') &&
+    findAlignedCell(rows[rowIndex - 1], cell)?.role === 'label';
+  return (
+    isOwnValue(findAlignedCell(rows[rowIndex + 1], label)) &&
+    (isCellLabelled ||
+      cell.text.includes(':') ||
+      isOwnValue(findAlignedCell(rows[rowIndex - 1], label)))
+  );
+};
 
 const attachLabel = (label, value) => ({
   ...labelValue([label], value),
@@ -28,14 +50,16 @@ const pairCells = (rows, rowIndex) => {
       previous?.role === 'label' &&
       (cell.role === 'value' ||
         (cell.role === 'text' && previous.text.endsWith(':'))) &&
-      !isStacked(rows, rowIndex, previous, cell);
+      !isStacked(rows, rowIndex, previous, cell) &&
+      !isUnderWideHeader(rows, rowIndex, cell);
     // A label that the tables do not know, such as a misread one, still owns its value.
     const isUnknownPair =
       previous?.role === 'text' &&
       previous.terms.length <= 3 &&
       !previous.isLabelled &&
       cell.role === 'value' &&
-      findAlignedCell(rows[rowIndex - 1], cell)?.role !== 'label';
+      findCellAbove(rows, rowIndex, cell)?.role !== 'label' &&
+      !isStacked(rows, rowIndex, previous, cell);
     cells.push(isPair || isUnknownPair ? attachLabel(cells.pop(), cell) : cell);
   }
   return cells;
@@ -78,8 +102,14 @@ const splitIntoRuns = lines => {
   return runs;
 };
 
-/** Pairs a run of labels with an equally long run of values that follows it. */
+/**
+ * Pairs a run of labels with an equally long run of values that follows it, which is
+ * the order of a table's cells when they have no frames.
+ */
 export const zipLabelRuns = lines => {
+  if (lines[0]?.box) {
+    return lines;
+  }
   const runs = splitIntoRuns(lines);
   const isLabelRun = index =>
     runs[index]?.[0].role === 'label' &&
@@ -103,6 +133,11 @@ const isBareValue = line =>
   line.terms.length <= 6 &&
   !line.terms.some(isQuantityUnit);
 
+// After such a line, a value belongs to the text above it.
+const claimsNextValue = line =>
+  line !== undefined &&
+  (line.role === 'label' || isBareValue(line) || isUnfinished(line));
+
 /** Pairs values with captions below them, as under pictograms: value, label, ... */
 export const labelCaptionedValues = lines => {
   const result = [];
@@ -117,7 +152,7 @@ export const labelCaptionedValues = lines => {
     }
     const isCaptioned =
       endIndex > index &&
-      lines[index - 1]?.role !== 'label' &&
+      !claimsNextValue(lines[index - 1]) &&
       lines[endIndex]?.role !== 'value';
     if (isCaptioned) {
       for (; index < endIndex; index += 2) {

@@ -3,6 +3,12 @@ import { tokenize } from './tokenize';
 
 const FIRST_CHOICE = /\(([^()]*)\)|\[([^[\]]*)\]/;
 
+const IMPLIED_TAGS = {
+  slogan: { descriptor: true },
+  certification: { descriptor: true },
+  sinceGermination: { maturity: true, otherTemperature: true },
+};
+
 const expandChoices = phrase => {
   const match = FIRST_CHOICE.exec(phrase);
   if (!match) {
@@ -55,7 +61,7 @@ const buildLexicon = () => {
         monthByWord.set(text, value);
       }
     }
-    node.tags = { ...node.tags, [tag]: value };
+    node.tags = { ...node.tags, ...IMPLIED_TAGS[tag], [tag]: value };
   };
   for (const [language, table] of Object.entries(LANGUAGES)) {
     for (const [tag, value, phrases] of listEntries(table)) {

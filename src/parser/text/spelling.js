@@ -1,84 +1,56 @@
-import { distance } from 'fastest-levenshtein';
-import { getLexicon, matchPhrase } from './lexicon';
+import {
+  correctMonth,
+  findExpectedWord,
+  getMonth,
+  getWordTags,
+} from './contextualSpelling';
+import { getLexicon } from './lexicon';
+import {
+  findConfusedWord,
+  isKnownWord,
+  listSimilarWords,
+} from './similarWords';
 
 const MIN_MODIFIER_LENGTH = 2;
-const MIN_MONTH_LENGTH = 3;
 const MIN_CONFUSION_LENGTH = 4;
 const MIN_EDIT_LENGTH = 7;
 const MAX_WORD_LENGTH = 30;
 const MAX_JOINED_WORD_COUNT = 3;
 
-// Pairs of [recognized, printed] letters that look alike.
-const CONFUSIONS = [
-  ['i', 'l'],
-  ['l', 'i'],
-  ['t', 'l'],
-  ['l', 't'],
-  ['i', 't'],
-  ['f', 't'],
-  ['c', 'e'],
-  ['e', 'c'],
-  ['o', 'e'],
-  ['c', 'o'],
-  ['q', 'g'],
-  ['v', 'y'],
-  ['m', 'rn'],
-  ['rn', 'm'],
-  ['vv', 'w'],
-  ['ii', 'u'],
-  ['y', 'ij'],
-  ['u', 'ij'],
-  ['uj', 'ij'],
-];
+const isInLanguage = (word, language) =>
+  getLexicon().languagesByWord.get(word)?.has(language);
 
-const isKnownWord = word => getLexicon().languagesByWord.has(word);
+// The first letter must agree, because changing it too often gives another real word.
+const findLongWord = word =>
+  word.length >= MIN_EDIT_LENGTH - 1
+    ? listSimilarWords(word).find(
+        other => other.length >= MIN_EDIT_LENGTH && other[0] === word[0],
+      )
+    : null;
 
-const listDeletions = word =>
-  Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1));
-
-const findConfusedWord = word => {
-  for (const [recognized, printed] of CONFUSIONS) {
-    let index = word.indexOf(recognized);
-    while (index >= 0) {
-      const candidate =
-        word.slice(0, index) + printed + word.slice(index + recognized.length);
-      if (isKnownWord(candidate)) {
-        return candidate;
-      }
-      index = word.indexOf(recognized, index + 1);
-    }
-  }
-  return null;
-};
-
-let wordByDeletion;
-
-const buildDeletionIndex = () =>
-  new Map(
-    [...getLexicon().languagesByWord.keys()]
-      .filter(word => word.length >= MIN_EDIT_LENGTH)
-      .flatMap(word => listDeletions(word).map(key => [key, word])),
+// "davril", "àjuin", "meitot"
+const splitOffMonth = (word, language) => {
+  const isLink = part => {
+    const tags = getWordTags(part, language);
+    return tags.rangeTo || tags.timePreposition;
+  };
+  return Array.from(word, (_, index) => [
+    word.slice(0, index),
+    word.slice(index),
+  ]).find(
+    ([head, tail]) =>
+      (getMonth(head) && isLink(tail)) || (getMonth(tail) && isLink(head)),
   );
-
-// Two words that differ in one letter share a deletion. The first letter must
-// agree, because changing it too often gives another real word.
-const findSimilarWord = word => {
-  wordByDeletion ??= buildDeletionIndex();
-  return [word, ...listDeletions(word)]
-    .map(key => wordByDeletion.get(key))
-    .find(candidate => candidate?.[0] === word[0]);
 };
 
 const splitJoinedWords = (word, language, maxCount) => {
-  const isInLanguage = part =>
-    getLexicon().languagesByWord.get(part)?.has(language);
-  if (isInLanguage(word)) {
+  if (isInLanguage(word, language)) {
     return [word];
   }
   for (let index = word.length - 2; maxCount > 1 && index >= 2; index -= 1) {
     const head = word.slice(0, index);
     const tail =
-      isInLanguage(head) &&
+      isInLanguage(head, language) &&
       splitJoinedWords(word.slice(index), language, maxCount - 1);
     if (tail) {
       return [head, ...tail];
@@ -91,7 +63,7 @@ const splitJoinedWords = (word, language, maxCount) => {
 const findCompoundHead = (word, language) => {
   for (let index = MIN_MODIFIER_LENGTH; index < word.length; index += 1) {
     const text = word.slice(index);
-    if (matchPhrase([{ text }], 0, language)?.tags.compoundHead) {
+    if (getWordTags(text, language).compoundHead) {
       return [text];
     }
   }
@@ -99,11 +71,10 @@ const findCompoundHead = (word, language) => {
 };
 
 const correctWord = (word, language) => {
-  const knownWord =
-    findConfusedWord(word) ??
-    (word.length >= MIN_EDIT_LENGTH ? findSimilarWord(word) : null);
-  if (knownWord) {
-    return [knownWord];
+  const monthParts = splitOffMonth(word, language);
+  const knownWord = findConfusedWord(word) ?? findLongWord(word);
+  if (monthParts || knownWord) {
+    return monthParts ?? [knownWord];
   }
   const parts = splitJoinedWords(word, language, MAX_JOINED_WORD_COUNT);
   return parts?.some(part => part.length >= MIN_CONFUSION_LENGTH)
@@ -111,39 +82,27 @@ const correctWord = (word, language) => {
     : findCompoundHead(word, language);
 };
 
-const getMonth = word => getLexicon().monthByWord.get(word);
-
-// Across a dash from a month, a word that is one letter off is a month too.
-const correctMonth = (tokens, index) => {
+const listPrintedWords = (tokens, index, language) => {
   const { text } = tokens[index];
-  const isInRange = [-1, 1].some(
-    step =>
-      tokens[index + step]?.text === '-' &&
-      getMonth(tokens[index + 2 * step]?.text),
-  );
-  if (!isInRange || text.length < MIN_MONTH_LENGTH || getMonth(text)) {
-    return null;
+  const isUnknown = !isKnownWord(text);
+  const word =
+    correctMonth(tokens, index, language) ??
+    (isUnknown && findExpectedWord(tokens, index, language));
+  if (word) {
+    return [word];
   }
-  const similarWords = [...getLexicon().monthByWord.keys()].filter(
-    word => distance(word, text) === 1,
-  );
-  const isUnambiguous =
-    !isKnownWord(text) && new Set(similarWords.map(getMonth)).size === 1;
-  const word = isUnambiguous ? similarWords[0] : findConfusedWord(text);
-  return getMonth(word) ? [word] : null;
+  return isUnknown && text.length >= MIN_CONFUSION_LENGTH
+    ? correctWord(text, language)
+    : null;
 };
 
 /** Replaces each misread or run-together word by the known words it stands for. */
 export const correctSpelling = (tokens, language) =>
   tokens.flatMap((token, index) => {
-    const { kind, text } = token;
-    if (kind !== 'word' || text.length > MAX_WORD_LENGTH) {
-      return token;
-    }
-    const isMisread = text.length >= MIN_CONFUSION_LENGTH && !isKnownWord(text);
     const words =
-      correctMonth(tokens, index) ??
-      (isMisread ? correctWord(text, language) : null);
+      token.kind === 'word' && token.text.length <= MAX_WORD_LENGTH
+        ? listPrintedWords(tokens, index, language)
+        : null;
     return (
       words?.map(word => ({ ...token, text: word, isCorrected: true })) ?? token
     );

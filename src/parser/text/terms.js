@@ -8,19 +8,33 @@ const MAX_MONTH_ABBREVIATION_LENGTH = 4;
 const MIN_VOTE_COUNT = 3;
 const PACKET_LANGUAGE_VOTE = 0.6;
 
+const MID_SENTENCE_TAGS = [
+  'rangeTo',
+  'and',
+  'or',
+  'depth',
+  'spacing',
+  'indoor',
+  'outdoor',
+];
+
 const TAGS_BY_MARK = new Map([
   ['-', { rangeTo: true }],
   ['>', { rangeTo: true, minimum: true }],
+  ['=', { rangeTo: true }],
   ['→', { rangeTo: true }],
   ['…', { rangeTo: true }],
   ['≥', { minimum: true }],
   ['+', { minimum: true, postfix: true }],
   ['~', { approximately: true }],
   ['±', { approximately: true }],
+  ['²', { coverage: true }],
   ['°', { unit: 'degree' }],
   ['"', { unit: 'in' }],
   ["'", { unit: 'ft' }],
 ]);
+
+export const hasTag = (term, tags) => tags.some(tag => term.tags[tag]);
 
 const countVotes = tokens => {
   const votes = new Map(Object.keys(LANGUAGES).map(language => [language, 0]));
@@ -74,17 +88,19 @@ const isAbbreviation = ({ tags, text }) =>
   tags.abbreviation ||
   (tags.month && text.length <= MAX_MONTH_ABBREVIATION_LENGTH);
 
-const startsSentence = ({ kind, raw, tags }) =>
-  kind === 'word' &&
-  isCapitalized(raw) &&
-  !(isUpperCase(raw) && (tags.rangeTo || tags.depth || tags.spacing));
+// A month has a capital anywhere, and so has every word of a text in capitals.
+const startsSentence = (term, previous) =>
+  term.kind === 'word' &&
+  isCapitalized(term.raw) &&
+  !(term.tags.month && !previous.tags.month) &&
+  !(isUpperCase(term.raw) && hasTag(term, MID_SENTENCE_TAGS));
 
 const isAbbreviationDot = (term, previous, next) =>
   term.text === '.' &&
   previous &&
   next &&
   (':,)/'.includes(next.text) ||
-    (isAbbreviation(previous) && !startsSentence(next)));
+    (isAbbreviation(previous) && !startsSentence(next, previous)));
 
 /**
  * Splits `text` into terms: tokens with the `tags` that the language tables give
@@ -92,10 +108,12 @@ const isAbbreviationDot = (term, previous, next) =>
  * `rankLanguages` for the whole packet; without it every language counts.
  */
 export const readTerms = (text, packetLanguages) => {
-  const tokens = correctSpelling(tokenize(text), packetLanguages?.[0]);
+  const printedTokens = tokenize(text);
+  // A corrected word has no vote, since French "fait" resembles English "fail".
   const languages = packetLanguages
-    ? listPresentLanguages(tokens, packetLanguages)
-    : sortByVotes(Object.keys(LANGUAGES), countVotes(tokens));
+    ? listPresentLanguages(printedTokens, packetLanguages)
+    : sortByVotes(Object.keys(LANGUAGES), countVotes(printedTokens));
+  const tokens = correctSpelling(printedTokens, packetLanguages?.[0]);
   const terms = [];
   for (let index = 0; index < tokens.length;) {
     const token = tokens[index];
@@ -120,8 +138,6 @@ export const readTerms = (text, packetLanguages) => {
       !isAbbreviationDot(term, terms[index - 1], terms[index + 1]),
   );
 };
-
-export const hasTag = (term, tags) => tags.some(tag => term.tags[tag]);
 
 export const containsTag = (terms, tags) =>
   terms.some(term => hasTag(term, tags));

@@ -49,6 +49,8 @@ const isSlogan = (text, words, language) => {
 export const isCropModifier = terms =>
   terms.every(term => term.tags.cropPrefix);
 
+export const isCategory = ({ terms }) => terms.every(term => term.tags.type);
+
 export const isPlainPhrase = candidate =>
   !candidate.latinCrops && !candidate.isFiller && !candidate.isCompany;
 

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../languages';
 import { getWeight, pickBest } from '../ranking';
-import { hasTag, skipTerms } from '../text/terms';
+import { hasTag, isUnknownWord, skipTerms } from '../text/terms';
 import { isCapitalized } from '../text/tokenize';
 import { isCropModifier } from './candidates';
 import { countWords } from './phrases';
@@ -30,11 +30,15 @@ const countModifiers = (terms, tag) =>
 
 // A slogan on the line of the title ends the variety: "Carrot Nantes sweet and crisp".
 const listVarietyTerms = (terms, allowsLowerCase) => {
+  // One last adjective is no slogan: "Egyptische platronde".
+  const isLastAdjective = index =>
+    index > 0 && index === terms.length - 1 && isUnknownWord(terms[index]);
   const startsSlogan = ({ kind, raw, tags }, index) =>
     kind === 'word' &&
     (isCapitalized(raw)
       ? tags.company || (index > 0 && tags.descriptor)
-      : tags.descriptor || !(allowsLowerCase || tags.varietyParticle));
+      : tags.descriptor ||
+        !(allowsLowerCase || tags.varietyParticle || isLastAdjective(index)));
   const sloganIndex = terms.findIndex(startsSlogan);
   const words = listWords(
     sloganIndex < 0 ? terms : terms.slice(0, sloganIndex),

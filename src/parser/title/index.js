@@ -1,7 +1,12 @@
 import { findBrand } from './brand';
-import { isPlainPhrase, listCandidates } from './candidates';
+import { isCategory, isPlainPhrase, listCandidates } from './candidates';
 import { findCropTitle } from './cropTitle';
-import { formatName, formatProperName, listCropNames } from './spelling';
+import {
+  formatName,
+  formatProperName,
+  listCropNames,
+  trimCertifications,
+} from './spelling';
 import { removeTranslations } from './translations';
 import { findLargest, findUnknownTitle } from './unknownTitle';
 import { findVarietyParts, isClearVariety } from './variety';
@@ -115,9 +120,7 @@ const readBestTitle = (
 
 const findPrintedType = candidates =>
   candidates
-    .filter(
-      ({ terms, isFiller }) => isFiller || terms.every(term => term.tags.type),
-    )
+    .filter(candidate => candidate.isFiller || isCategory(candidate))
     .flatMap(candidate => candidate.terms)
     .find(term => term.tags.type)?.tags.type ?? null;
 
@@ -145,7 +148,9 @@ export const extractTitle = (frontLines, backLines, languages) => {
   );
   return {
     name: name ? formatName(name, crop, languages[0]) : null,
-    variety: formatProperName(variety, languages) || null,
+    variety:
+      formatProperName(trimCertifications(variety, languages), languages) ||
+      null,
     brand: findBrand(otherCandidates, languages),
     crop,
     printedType: findPrintedType(otherCandidates),

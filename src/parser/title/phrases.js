@@ -1,4 +1,5 @@
 import { findCropMentions } from '../../crops';
+import { repairTitle } from '../text/repair';
 import { hasTag, readTerms } from '../text/terms';
 import { isCapitalized, isUpperCase, LETTER } from '../text/tokenize';
 import { groupValues } from '../values';
@@ -9,9 +10,10 @@ const MAX_LINE_LENGTH = 160;
 const MAX_LABEL_DISTANCE = 4;
 const MIN_WRAPPED_SIZE_RATIO = 0.75;
 
-const PHRASE_SEPARATOR = /[,;:|•·!?()]|\s[-/]\s/;
+const PHRASE_SEPARATOR = /[,;:|•·!?()]|\s[-/]\s|\/(?=[A-Z][A-Za-z]{2})/;
 const LEADING_ITEM_NUMBER =
   /^(?:(?:No|Nr|Art)\.? ?)?[#A-Z]?\d[\d./-]{2,}[A-Z]?\s+/;
+const VARIETY_LABEL = /^(?:var|cv)\. /i;
 const TRAILING_PRICE = /\s(?:[£$€] ?[\d.,]+|[\d.,]+ ?€)$/;
 const STRAY_EDGES = new RegExp(`^[^${LETTER}\\d"']+|[^${LETTER}\\d"'.]+$`, 'g');
 const PRICE = /[£$€%]|\b(?:CHF|EUR)\b/i;
@@ -58,6 +60,7 @@ const trimPhrase = text =>
   text
     .trim()
     .replace(LEADING_ITEM_NUMBER, '')
+    .replace(VARIETY_LABEL, '')
     .replace(TRAILING_PRICE, '')
     .replace(STRAY_EDGES, '');
 
@@ -85,6 +88,7 @@ const splitLine = ({ text, fontSize }, lineIndex, languages) => {
     fontSize,
     lineIndex,
     startsLine: part === parts[0],
+    isWholeLine: parts.length === 1 && !instruction,
     precedesInstruction: Boolean(instruction),
   }));
 };
@@ -110,7 +114,10 @@ const joinWrappedTitle = (previous, line) => {
 export const listPhrases = (lines, languages) => {
   const joinedLines = [];
   for (const { text, fontSize } of lines.slice(0, MAX_LINE_COUNT)) {
-    const line = { text: text.slice(0, MAX_LINE_LENGTH), fontSize };
+    const line = {
+      text: repairTitle(text.slice(0, MAX_LINE_LENGTH)),
+      fontSize,
+    };
     const previous = joinedLines.at(-1);
     const joinedText = previous && joinWrappedTitle(previous, line);
     if (joinedText) {

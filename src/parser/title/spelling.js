@@ -45,6 +45,14 @@ export const formatName = (name, crop, language) => {
   return capitalize(name.toLowerCase());
 };
 
+/** Removes words such as "Organic" and "AGM" from both ends of a variety. */
+export const trimCertifications = (text, languages) => {
+  const terms = readTerms(text, languages).filter(
+    term => !term.tags.certification,
+  );
+  return terms.length > 0 ? text.slice(terms[0].start, terms.at(-1).end) : '';
+};
+
 /** Gives a variety or brand that is printed in capitals its usual case. */
 export const formatProperName = (text, languages) => {
   const name = text

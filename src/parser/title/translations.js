@@ -1,6 +1,7 @@
 import { isPlainPhrase } from './candidates';
 import { countWords } from './phrases';
 
+const MIN_SIZE_RATIO = 0.75;
 const MAX_SIZE_RATIO = 1.06;
 
 const isWholeCropName = ({ text, mentions: [mention] }) =>
@@ -15,8 +16,9 @@ const namesSameCrop = (candidate, title) =>
 // A word as small as the translation before it is the name in a language that the
 // catalogue lacks. Without sizes, it is when a possible variety still follows.
 const continuesTranslation = (candidate, translation, next) => {
+  const sizeRatio = candidate.fontSize / translation.fontSize;
   const isAsSmall = candidate.fontSize
-    ? candidate.fontSize < translation.fontSize * MAX_SIZE_RATIO
+    ? sizeRatio > MIN_SIZE_RATIO && sizeRatio < MAX_SIZE_RATIO
     : next && isPlainPhrase(next) && !next.isSlogan;
   return (
     isWholeCropName(candidate) ||

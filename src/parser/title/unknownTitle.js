@@ -32,7 +32,8 @@ const findBySize = (candidates, lines, isCropKnown) => {
   const otherSize = getMedian(
     lines.map(line => line.fontSize).filter(size => size < largest?.fontSize),
   );
-  const minRatio = MIN_SIZE_RATIO[isCropKnown ? 'knownCrop' : 'unknownCrop'];
+  const mayBeVariety = isCropKnown && !largest?.latinCrops;
+  const minRatio = MIN_SIZE_RATIO[mayBeVariety ? 'knownCrop' : 'unknownCrop'];
   return lines.length === 1 || largest?.fontSize >= otherSize * minRatio
     ? largest
     : null;

@@ -1,5 +1,6 @@
+import { containsTag } from '../text/terms';
 import { hasBrandMark, hasTitleCase } from './brand';
-import { isPlainPhrase } from './candidates';
+import { isCategory, isPlainPhrase } from './candidates';
 import { countWords } from './phrases';
 import { removeTranslations } from './translations';
 import { findLargest } from './unknownTitle';
@@ -11,19 +12,29 @@ const MIN_SIZE_RATIO_ABOVE_NAME = 0.75;
 
 const SAME_SIZE_TOLERANCE = 0.13;
 const MAX_SKIPPED_COUNT = 2;
-const MAX_WORD_COUNT = 7;
+const MAX_WORD_COUNT = 6;
 const MAX_SLOGAN_LIKE_WORD_COUNT = 5;
 const HYBRID_MARK = /\bF[1I]\b/;
 
+const LONE_HYBRID_MARK = /^F[1I](?:[ -]hybride?)?$/i;
+
 const getSizeRatio = (candidate, other) => candidate.fontSize / other.fontSize;
+
+// Particles aside, "de Milan à forcer à collet rose" is a short name.
+const countMainWords = ({ text, terms }) =>
+  countWords(text) -
+  terms.filter(term => term.tags.varietyParticle || term.kind === 'number')
+    .length;
 
 const isPossibleVariety = candidate =>
   !candidate.latinCrops &&
   !candidate.isFiller &&
-  countWords(candidate.text) <= MAX_WORD_COUNT;
+  !isCategory(candidate) &&
+  !LONE_HYBRID_MARK.test(candidate.text) &&
+  countMainWords(candidate) <= MAX_WORD_COUNT;
 
 const isProperName = candidate =>
-  isPlainPhrase(candidate) && !candidate.isSlogan;
+  isPlainPhrase(candidate) && !candidate.isSlogan && !isCategory(candidate);
 
 const isHybrid = candidate =>
   isPossibleVariety(candidate) &&
@@ -33,11 +44,14 @@ const isHybrid = candidate =>
 // A variety may contain a slogan's words: "Great Lakes", "Witte zonder draad".
 const isClearSlogan = ({ text, terms, isSlogan }) =>
   isSlogan &&
-  (countWords(text) > MAX_SLOGAN_LIKE_WORD_COUNT ||
+  (countMainWords({ text, terms }) > MAX_SLOGAN_LIKE_WORD_COUNT ||
+    containsTag(terms, ['slogan']) ||
     (terms[0].tags.descriptor && !hasTitleCase(text)));
 
 const findBelow = (below, above, title) => {
-  const index = below.findIndex(isPossibleVariety);
+  const index = below.findIndex(
+    other => isPossibleVariety(other) && !other.isCompany,
+  );
   const candidate = below[index];
   if (!candidate || index > MAX_SKIPPED_COUNT) {
     return null;
@@ -48,7 +62,7 @@ const findBelow = (below, above, title) => {
     ? getSizeRatio(candidate, title.candidate)
     : MIN_SIZE_RATIO;
   if (sizeRatio >= CLEAR_SIZE_RATIO) {
-    return candidate.isCompany || isClearSlogan(candidate) ? null : candidate;
+    return isClearSlogan(candidate) ? null : candidate;
   }
   // A small name that does not follow the title at once may be the brand.
   const followsTitle = below
@@ -59,24 +73,36 @@ const findBelow = (below, above, title) => {
     [...above, ...below].some(other => other.isCompany);
   const isVariety =
     sizeRatio >= MIN_SIZE_RATIO &&
+    (candidate.isWholeLine || !isMeasured) &&
     isProperName(candidate) &&
     !hasBrandMark(candidate) &&
     (followsTitle || hasBrandElsewhere);
   return isVariety ? candidate : null;
 };
 
+// A small name at the foot of the packet, apart from the title, is its brand.
+const isFooter = (below, title) =>
+  below.length > 1 &&
+  isProperName(below.at(-1)) &&
+  !below.slice(0, -1).some(isProperName) &&
+  getSizeRatio(below.at(-1), title.candidate) < CLEAR_SIZE_RATIO;
+
 // The line above the name is the brand, unless it is large and another line is.
 const findAbove = (below, above, title) => {
   const candidate = above.at(-1);
   const hasBrandElsewhere =
     above.slice(0, -1).some(other => !other.isSlogan && !other.isFiller) ||
-    below.some(other => other.isCompany);
+    below.some(other => other.isCompany) ||
+    isFooter(below, title);
+  const minSizeRatio = [...above, ...below].some(other => other.isCompany)
+    ? CLEAR_SIZE_RATIO
+    : MIN_SIZE_RATIO_ABOVE_NAME;
   const isVariety =
     hasBrandElsewhere &&
     candidate &&
     isProperName(candidate) &&
     !hasBrandMark(candidate) &&
-    getSizeRatio(candidate, title.candidate) >= MIN_SIZE_RATIO_ABOVE_NAME;
+    getSizeRatio(candidate, title.candidate) >= minSizeRatio;
   return isVariety ? candidate : null;
 };
 
@@ -84,6 +110,7 @@ const findAbove = (below, above, title) => {
 const isWrappedPart = (variety, next) =>
   next.text === 'F1' ||
   (next.lineIndex === variety.lineIndex + 1 &&
+    next.isWholeLine &&
     isProperName(next) &&
     Math.abs(getSizeRatio(next, variety) - 1) <= SAME_SIZE_TOLERANCE);
 
@@ -98,7 +125,7 @@ export const findVarietyParts = (candidates, title) => {
     return [quoted];
   }
   const variety =
-    others.find(candidate => isHybrid(candidate) && candidate.text !== 'F1') ??
+    others.find(isHybrid) ??
     findLargest(
       [findBelow(below, above, title), findAbove(below, above, title)].filter(
         Boolean,

@@ -1,4 +1,5 @@
 import { containsTag, hasTag, skipTerms } from '../text/terms';
+import { isCapitalized } from '../text/tokenize';
 
 const FRACTION_DENOMINATORS = [2, 3, 4, 8, 16, 32];
 // "a" is "à" in a text that is too short to reveal its language.
@@ -15,6 +16,9 @@ const LENGTH_FOLLOWERS = [
 ];
 const INCH_FOLLOWERS = [...LENGTH_FOLLOWERS, 'rangeTo', 'and', 'or', 'row'];
 
+const NOUN_PHRASE_TAGS = ['article', 'every', 'container', 'month', 'season'];
+const MAX_INCH_COUNT = 100;
+
 const toNumber = ({ text }) =>
   Number(
     THOUSANDS.test(text) ? text.replace(/\D/, '') : text.replace(',', '.'),
@@ -30,21 +34,24 @@ const isInchAbbreviation = (terms, index) => {
       !next ||
       next.kind === 'mark' ||
       next.start - terms[index].end > 1 ||
+      (isCapitalized(next.raw) &&
+        !hasTag(next, NOUN_PHRASE_TAGS) &&
+        toNumber(terms[index - 1]) < MAX_INCH_COUNT) ||
       ['x', 'of', 'in'].includes(next.text) ||
       hasTag(next, INCH_FOLLOWERS))
   );
 };
 
+// Recognition turns an inch mark into a degree sign or a foot mark.
+const isMisreadInchMark = ({ text }, next) =>
+  (text === '°' && hasTag(next, LENGTH_FOLLOWERS)) ||
+  (text === "'" && next.tags.depth && next.tags.postfix);
+
 /** Reads the unit at `terms[startIndex]`, also after a hyphen as in "3-inch". */
 const readUnit = (terms, startIndex) => {
   const index = startIndex + (terms[startIndex]?.text === '-' ? 1 : 0);
   const term = terms[index];
-  // An inch mark is often recognized as a degree sign.
-  if (
-    term?.text === '°' &&
-    terms[index + 1] &&
-    hasTag(terms[index + 1], LENGTH_FOLLOWERS)
-  ) {
+  if (term && terms[index + 1] && isMisreadInchMark(term, terms[index + 1])) {
     return { unit: 'in', endIndex: index + 1 };
   }
   const isUnit =

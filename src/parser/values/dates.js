@@ -7,7 +7,7 @@ import {
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2200;
 const MAX_PART_COUNT = 3;
-const SEPARATORS = ['/', '-', '.', ','];
+const SEPARATORS = ['/', '-', '.', ',', "'"];
 const ORDINAL_SUFFIXES = ['st', 'nd', 'rd', 'th', 'er'];
 
 const toParts = term =>

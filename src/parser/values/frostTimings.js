@@ -2,7 +2,7 @@ import { containsTag, hasTag, skipTerms } from '../text/terms';
 import { readMeasurement } from './measurements';
 
 const MAX_ANCHOR_DISTANCE = 9;
-const MAX_WEEK_OFFSET = 52;
+export const MAX_WEEK_OFFSET = 52;
 const AUTUMN = 3;
 const DIRECTION_TAGS = ['before', 'after', 'from', 'condition'];
 
@@ -48,7 +48,8 @@ const readOffsetRange = (terms, index) => {
 /**
  * Reads a time that is relative to a frost date or to transplanting, as
  * `{kind: 'timing', anchor, weekOffsets, endIndex}`, or null. `anchor` is 'lastFrost',
- * 'firstFrost' or 'transplant'. `weekOffsets` is null for "after the last frost".
+ * 'firstFrost', 'transplant' or 'previous' (the time stated before it). `weekOffsets`
+ * is null for "after the last frost".
  */
 export const readFrostTiming = (terms, index) => {
   const offsets = readOffsetRange(terms, index);
@@ -64,7 +65,12 @@ export const readFrostTiming = (terms, index) => {
   );
   const anchor = terms[anchorIndex];
   if (!anchor || !isAnchor(anchor)) {
-    return null;
+    // "or start indoors 4 weeks earlier"
+    const isElliptical =
+      terms[startIndex - 1].tags.postfix || terms[startIndex]?.kind !== 'word';
+    return offsets?.weekOffsets[0] < 0 && isElliptical
+      ? { kind: 'timing', anchor: 'previous', ...offsets }
+      : null;
   }
   // "from July until frost" is a period.
   if (

@@ -36,6 +36,7 @@ export const groupValues = (terms, text, options) => {
         ? {
             ...value,
             isValue: true,
+            isBracketed: items.at(-1)?.text === '(',
             firstTerm: first,
             text: '',
             raw: text.slice(first.start, terms[index - 1].end),

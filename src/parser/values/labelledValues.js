@@ -23,8 +23,10 @@ const MEASUREMENT_TAGS = [
   'size',
 ];
 const LABEL_UNITS = ['mm', 'cm', 'in', 'day', 'week', 'C', 'F', 'degree'];
-// "Sow before May 15" names a day, and "Sow by May 28" a year.
+// "Sow before May 15" names a day and "8-12" a range, but "Sow by May 28" a year.
 const DAY_RATHER_THAN_YEAR = /^([01]\d|20)$/;
+
+const FULL_YEAR = /20\d\d$/;
 
 const isComplete = label =>
   label.length > 0 &&
@@ -43,7 +45,10 @@ const getLabelUnit = label => {
   return label.findLast(isUnit)?.tags.unit;
 };
 
-const canFollowMonthNumber = term => {
+const canFollowMonthNumber = (term, next) => {
+  if (term?.text === '/') {
+    return next?.kind === 'word' && !next.tags.unit;
+  }
   if (term?.kind === 'word') {
     return (
       hasTag(term, [...PERIOD_TAGS, 'and', 'or', 'size', 'depth']) &&
@@ -52,7 +57,7 @@ const canFollowMonthNumber = term => {
   }
   return (
     !term ||
-    (term.kind === 'mark' && !term.tags.unit && !'-%/'.includes(term.text))
+    (term.kind === 'mark' && !term.tags.unit && !'-%'.includes(term.text))
   );
 };
 
@@ -78,7 +83,8 @@ const readNumericPeriod = (terms, index, label) => {
     period.isRange ||
     (isRoman && terms[index].raw.length > 1) ||
     previous.kind === 'mark';
-  return isDistinct && canFollowMonthNumber(terms[period.endIndex])
+  return isDistinct &&
+    canFollowMonthNumber(terms[period.endIndex], terms[period.endIndex + 1])
     ? period
     : null;
 };
@@ -93,17 +99,31 @@ export const readLabelledNumber = (terms, index, label) => {
   return value && terms[value.endIndex]?.text !== '%' ? value : null;
 };
 
-/** Reads the date after a `label` such as "Sow by", or null. */
+/** Tells whether `term` is a word such as "until" or "before". */
+export const isLimitWord = term =>
+  term?.kind === 'word' &&
+  (term.tags.before || (term.tags.rangeTo && !term.tags.timePreposition));
+
+/**
+ * Reads the date after a `label` such as "Sow by", or null. After a mere "until",
+ * a date needs a year of four digits.
+ */
 export const readLabelledDate = (terms, startIndex, label) => {
-  if (!containsTag(label, DATE_TAGS)) {
+  const isLabelled = containsTag(label, DATE_TAGS);
+  if (!isLabelled && !label.slice(-2).some(isLimitWord)) {
     return null;
   }
   const index = skipTerms(terms, startIndex, term =>
     hasTag(term, ['periodPart', 'article']),
   );
   const date = readCalendarDate(terms, index);
-  const isMonthAndDay =
-    date?.endIndex === index + 2 &&
-    DAY_RATHER_THAN_YEAR.test(terms[index + 1].text);
-  return isMonthAndDay ? null : date;
+  const lastPart = date && terms[date.endIndex - 1].text;
+  const isDayOrRange =
+    (date?.endIndex === index + 2 ||
+      (date?.endIndex === index + 3 && terms[index + 1].text === '-')) &&
+    DAY_RATHER_THAN_YEAR.test(lastPart) &&
+    !FULL_YEAR.test(terms[index].text);
+  return !isDayOrRange && (isLabelled || FULL_YEAR.test(lastPart))
+    ? date
+    : null;
 };

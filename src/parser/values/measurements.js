@@ -16,6 +16,8 @@ const MAX_BARE_CELSIUS = 39;
 
 const MAX_MISREAD_TERM_COUNT = 6;
 
+const isMetric = ({ unit }) => METRIC_UNITS.includes(unit);
+
 const toLength = ({ low, high }) => {
   const [lowMm, highMm] = [low, high].map(
     ({ value, unit }) => value * MILLIMETRES_PER_UNIT[unit],
@@ -84,10 +86,11 @@ const readSingleSystem = (terms, index, defaultUnit) => {
     CROSS_SEPARATORS.includes(separator) &&
     readAmount(terms, first.endIndex + 1);
   const cross = second && convertAmount(second, defaultUnit);
-  // A slash between different units gives one length twice.
+  // A slash between metric and imperial units gives one length twice.
   if (
     cross?.kind !== 'length' ||
-    (separator === '/' && first.high.unit !== cross.unit)
+    (separator === '/' &&
+      (!first.high.unit || isMetric(first.high) !== isMetric(cross)))
   ) {
     return convertAmount(first, defaultUnit);
   }
@@ -96,8 +99,6 @@ const readSingleSystem = (terms, index, defaultUnit) => {
     ? { ...length, crossLengthMm: cross.lengthMm, endIndex: cross.endIndex }
     : length;
 };
-
-const isMetric = ({ unit }) => METRIC_UNITS.includes(unit);
 
 // Recognition garbles small fractions: `1cm (½")` becomes `1cm (%")`.
 const skipMisreadInches = (terms, index) => {
