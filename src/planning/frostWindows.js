@@ -2,6 +2,9 @@ import { addDays, buildDate, getDaysInMonth, getMonth } from '../utils/dates';
 import { ALL_MONTHS, expandMonthRange } from '../utils/months';
 import { MONTH_FIELD_BY_WINDOW } from '../utils/packets';
 
+/** The start and end of a plain "after the last frost", in weeks. */
+export const AFTER_FROST_WEEK_OFFSETS = [0, 4];
+
 const DAYS_PER_WEEK = 7;
 const WEEKS_PER_YEAR = 52;
 const FIRST_SOUTHERN_FROST_MONTH = 7;

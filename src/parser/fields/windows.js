@@ -1,4 +1,7 @@
-import { getMonthsFromFrostWindows } from '../../planning/frostWindows';
+import {
+  AFTER_FROST_WEEK_OFFSETS,
+  getMonthsFromFrostWindows,
+} from '../../planning/frostWindows';
 import { expandMonthRange } from '../../utils/months';
 import { MONTH_FIELD_BY_WINDOW, SOWING_METHODS } from '../../utils/packets';
 import { listEvents } from '../events';
@@ -6,7 +9,6 @@ import { keepMostExact, resolveMonths } from '../events/months';
 import { listSowings, resolvePlanting } from '../events/sowings';
 
 const MAX_FROST_WINDOW_COUNT = 8;
-const AFTER_FROST_WEEK_OFFSETS = [0, 4];
 
 const listUniqueMonths = events => [
   ...new Set(events.flatMap(event => event.months ?? [])),

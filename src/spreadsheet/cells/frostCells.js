@@ -1,9 +1,8 @@
 import { readSowingMethod } from '../../parser/readers';
+import { AFTER_FROST_WEEK_OFFSETS } from '../../planning/frostWindows';
 import { findMonth } from '../describeHeader';
 import { HEADER_TERMS, normalizeWords, VALUE_TERMS } from '../vocabulary';
 import { toResult } from './results';
-
-const AFTER_FROST_WEEK_OFFSETS = [0, 4];
 
 // "after the last frost", with no count or date that would narrow it.
 const isAfterLastFrost = words =>
