@@ -17,6 +17,7 @@ const PERIOD_FILLERS = [
   'between',
   'from',
   'onwards',
+  'after',
   'timePreposition',
   'approximately',
 ];
@@ -63,16 +64,17 @@ const readAnyPeriod = (terms, index) => {
     : period;
 };
 
+// Dutch "binnen" means "within" only before a duration.
+const isPeriodFiller = term =>
+  LIST_SEPARATORS.includes(term.text) ||
+  (hasTag(term, PERIOD_FILLERS) && !term.tags.indoor);
+
 /** Reads months: `Mar-Jun`, `3,4,5`, `III-V`, `mrt t/m mei` or `spring` (northern). */
 export const readMonths = text => {
   const terms = readCellTerms(text);
-  const periods = readAllValues(
-    terms,
-    readAnyPeriod,
-    term => LIST_SEPARATORS.includes(term.text) || hasTag(term, PERIOD_FILLERS),
-  );
+  const periods = readAllValues(terms, readAnyPeriod, isPeriodFiller);
   const months = [...new Set(periods.flatMap(period => period.months))];
-  return months.length === 1 && containsTag(terms, ['from', 'onwards'])
+  return months.length === 1 && containsTag(terms, ['from', 'onwards', 'after'])
     ? [months[0], shiftMonth(months[0], 1)]
     : months;
 };

@@ -30,6 +30,7 @@ test.each([
   ['Lettuoe', 'lettuce'],
   ['Zonebloem', 'sunflower'],
   ['Sweet pca', 'sweet-pea'],
+  ['Dlll', 'dill'],
 ])('marks %s, with one wrong letter, as inexact', (text, id) => {
   expect(findCropMentions(text)).toMatchObject([
     { crop: { id }, isExact: false },

@@ -69,6 +69,31 @@ test.each([
   ['Sow outdoors in May, after the last frost', []],
   ['Harvest before the first frost', []],
   ['Sow thinly. Tastes sweeter after frost.', []],
+  [
+    'Sow after danger of frost, or start indoors 4 weeks earlier',
+    [
+      ['indoor', 'lastFrost', -4, -4],
+      ['outdoor', 'lastFrost', 0, 4],
+    ],
+  ],
+  [
+    'When to start inside: Recommended. 8 to 10 wks. before last frost',
+    [['indoor', 'lastFrost', -10, -8]],
+  ],
+  [
+    'Start transplants indoors 4-6 weeks before last frost',
+    [['indoor', 'lastFrost', -6, -4]],
+  ],
+  [
+    'Wait until all danger of frost has passed, then sow',
+    [['outdoor', 'lastFrost', 0, 4]],
+  ],
+  [
+    'Semis intérieur : 4 à 6 sem. avant le dernier gel',
+    [['indoor', 'lastFrost', -6, -4]],
+  ],
+  ['Sow in April, or 4 weeks earlier under glass', []],
+  ['Sow after last frost through July', []],
 ])('reads the frost windows of %j', (text, expected) => {
   expect(listWindows(text)).toEqual(expected);
 });

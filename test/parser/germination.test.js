@@ -22,6 +22,11 @@ test.each([
   ['Store below 10°C', null, null],
   ['Transplant when nights stay above 50°F', null, null],
   ['Chill in the fridge at 4°C before sowing', null, null],
+  ['Sow in March at 18°C min.', 18, null],
+  ['Zaaien kan vanaf een bodemtemperatuur van 12 graden', 12, null],
+  ['10-18 °C', 10, 18],
+  ['Ideal temperature: 15-20°C Frost hardy: no', 15, 20],
+  ['Temperatures over 25°C prevent germination', null, null],
 ])('reads the germination temperature of %j', (text, minC, maxC) => {
   expect(parseBack(text)).toMatchObject({
     germTempMinC: minC,
@@ -49,6 +54,9 @@ test.each([
   ['Keimdauer (Tage): 10-20', 20],
   ['Levée en une dizaine de jours', 10],
   ['Récolte 60 jours après la levée', null],
+  ['Nach dem Auflaufen (10-14 Tage) vereinzeln', 14],
+  ['Après la levée (12 jours environ), éclaircir', 12],
+  ['Germinates in 10 fo 21 dayz', 21],
 ])('reads the days to germinate of %j', (text, expected) => {
   expect(parseBack(text).daysToGerminate).toBe(expected);
 });

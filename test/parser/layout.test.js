@@ -139,3 +139,36 @@ test('gives the text of both sides in reading order', () => {
 
   expect(fields.rawScanText).toBe('Carrot\nNantes\n\nDepth  1 cm');
 });
+
+test('keeps a column of labels and values apart from the prose beside it', () => {
+  const backLines = createTable([
+    ['Seed depth:', 'Sow outside 6 to'],
+    ['1 cm', '8 weeks before your'],
+    ['Row spacing:', 'first fall frost date.'],
+    ['30 cm'],
+  ]);
+
+  expect(parsePacket({ backLines })).toMatchObject({
+    depthMm: 10,
+    rowSpacingMm: 300,
+    frostWindows: [{ frostDateType: 'firstFrost', startWeekOffset: -8 }],
+  });
+});
+
+test('gives a value to its column header rather than to a keyword on its left', () => {
+  const backLines = createTable([
+    ['Semez', 'Arrosez', 'Récoltez'],
+    ['Mars à avril', "Jusqu'à la levée", 'Juillet à août'],
+  ]);
+
+  expect(parsePacket({ backLines }).harvestMonths).toEqual([7, 8]);
+});
+
+test('reads a second period in the same table cell', () => {
+  const backLines = createTable([
+    ['Sow', 'Mar-Apr'],
+    ['', 'Aug-Sep'],
+  ]);
+
+  expect(parsePacket({ backLines }).sowOutdoorMonths).toEqual([3, 4, 8, 9]);
+});

@@ -35,6 +35,16 @@ describe('reads every way of writing a length', () => {
     ['Profondeur 2/3 cm', { depth: 25 }],
     ['Espacement 0,60 x 0,40 m', { plant: 400, row: 600 }],
     ['Depth: lcm\nRows: 3O crn', { depth: 10, row: 300 }],
+    ['Planter à 1m50 de distance', { plant: 1500 }],
+    ['Entre les rangs : 2 pi', { row: 610 }],
+    ['Sow 1. 5cm deep', { depth: 15 }],
+    ["Sow 1/4' deep", { depth: 6 }],
+    ['Sow V2 inch deep', { depth: 13 }],
+    ['Thin to S5cm apart', { plant: 50 }],
+    ['Depth: 1/2', { depth: 13 }],
+    ['Row spacing: 24°', { row: 610 }],
+    ['Deptb: 1 cm', { depth: 10 }],
+    ['Raw spacing: 12"', { row: 305 }],
   ]);
 });
 
@@ -98,6 +108,20 @@ describe('assigns each length by the words around it', () => {
       { depth: 20, row: 300 },
     ],
     ['Éclaircir en ne laissant qu’un plant tous les 10 cm', { plant: 100 }],
+    ['Sow in shallow drills (1cm) 25cm apart', { depth: 10, row: 250 }],
+    ['Samen nur dünn (0,5 cm) mit Erde bedecken', { depth: 5 }],
+    ['Spacing row/plant: 2 ft / 6 in', { row: 610, plant: 152 }],
+    ['Reihen- und Pflanzabstand 40 cm', { row: 400, plant: 400 }],
+    [
+      'Repiquer au stade 4-5 feuilles à 30 cm en tous sens',
+      { row: 300, plant: 300 },
+    ],
+    [
+      'Orange clusters on 2 ft. plants. Space 18-24 inches apart.',
+      { plant: 533 },
+    ],
+    ['Cut 2.5cm above the soil. Thin to 10cm.', { plant: 100 }],
+    ['Pro Pflanze 1 m² einplanen. Saattiefe 2 cm.', { depth: 20 }],
   ]);
 });
 

@@ -57,6 +57,19 @@ describe('reads every way of writing a period', () => {
     ['Von Juli bis August laufend durchpflücken', { harvest: [7, 8] }],
     ['Floraison de juin aux gelées', { harvest: [6, 7, 8, 9, 10] }],
     ['Bloeit van juli tot de eerste nachtvorst', { harvest: [7, 8, 9, 10] }],
+    ["Semer au printemps ou en fin d'été", { outdoor: [3, 4, 5, 8] }],
+    ['Im März oder im August säen', { outdoor: [3, 8] }],
+    [
+      'Aussaat: 03-05 / Ernte: 06-09',
+      { outdoor: [3, 4, 5], harvest: [6, 7, 8, 9] },
+    ],
+    ['Na de ijsheiligen ter plaatse zaaien tot eind juni', { outdoor: [5, 6] }],
+    ['Sow after last frost through July', { outdoor: [4, 5, 6, 7] }],
+    [
+      'Blooms from midsummer until the first hard frost',
+      { harvest: [7, 8, 9, 10] },
+    ],
+    ['Sow Mar-Jul, or Sep to overwinter', { outdoor: [3, 4, 5, 6, 7, 9] }],
   ]);
 });
 
@@ -114,6 +127,21 @@ describe('assigns each period to its method', () => {
       { indoor: [3] },
     ],
     ['Semer en pépinière sous châssis en février', { indoor: [2] }],
+    ['Sow in modules from February to April', { indoor: [2, 3, 4] }],
+    ['Semer en terrine de février à avril', { indoor: [2, 3, 4] }],
+    [
+      'Zaaien in potten op het balkon van april tot juni',
+      { outdoor: [4, 5, 6] },
+    ],
+    [
+      'Sow indoors or outdoors, April to June',
+      { indoor: [4, 5, 6], outdoor: [4, 5, 6] },
+    ],
+    ['Pot marigold\nSow April-May', { outdoor: [4, 5] }],
+    [
+      'ZAAI IN AUG.-SEPT. BUITEN OF IN OKT. ONDER GLAS.',
+      { outdoor: [8, 9], indoor: [10] },
+    ],
   ]);
 });
 
@@ -135,6 +163,26 @@ describe('separates sowing from planting out and harvest', () => {
     ['Zaai in maart binnen en zet de planten in mei buiten.', { indoor: [3] }],
     ['Aussaat im April, Ernte ab Juli.', { outdoor: [4], harvest: [7, 8] }],
     ['Semis en avril. Récolte 3 mois après le semis.', { outdoor: [4] }],
+    [
+      'A March sowing will crop from June to August',
+      { outdoor: [3], harvest: [6, 7, 8] },
+    ],
+    [
+      'Crops Jul-Sep from an April sowing',
+      { outdoor: [4], harvest: [7, 8, 9] },
+    ],
+    [
+      'Aussaat für Sommerernte März-April, für Herbsternte Juni-Juli',
+      { outdoor: [3, 4, 6, 7] },
+    ],
+    ['Flowers appear from June to September', { harvest: [6, 7, 8, 9] }],
+    [
+      'Plants can go outside from late May. Sow indoors in March.',
+      { indoor: [3] },
+    ],
+    ['Sow May-June. Keep in a cold frame over winter.', { outdoor: [5, 6] }],
+    ['Ab Mitte Mai kommen die Pflanzen ins Freiland', {}],
+    ['Acclimatise to outdoor conditions for 7-10 days before planting out', {}],
   ]);
 });
 
@@ -168,5 +216,18 @@ describe('tolerates recognition errors', () => {
     ['Aussaat: UI-V', { outdoor: [3, 4, 5] }],
     ['Zaaien: maart Um mei', { outdoor: [3, 4, 5] }],
     ['Semis sous chassis de fevrier a mars', { indoor: [2, 3] }],
+    ['Sow outdoors Apnl-June', { outdoor: [4, 5, 6] }],
+    ['Harvest Juy to October', { harvest: [7, 8, 9, 10] }],
+    ['Zaai buiten van april tot jull', { outdoor: [4, 5, 6, 7] }],
+    ['Saw March-May', { outdoor: [3, 4, 5] }],
+    ['Sow April ta June', { outdoor: [4, 5, 6] }],
+    ['Harvst: July-Sept', { harvest: [7, 8, 9] }],
+    ['Semis davril à juin', { outdoor: [4, 5, 6] }],
+    ['Zaaien van meitot juli', { outdoor: [5, 6, 7] }],
+    ['Blüte: Juni = Oktober', { harvest: [6, 7, 8, 9, 10] }],
+    [
+      'Von Juli bis Oktober die äußeren Blätter ernten',
+      { harvest: [7, 8, 9, 10] },
+    ],
   ]);
 });

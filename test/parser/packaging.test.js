@@ -17,6 +17,14 @@ test.each([
   ['Lot 2028', null],
   ['Sow before May 15', null],
   ['Sow by: see flap. Established 1998', null],
+  ["Use by: Dec '28", '2028-12-31'],
+  ['Exp. Dec 2028', '2028-12-31'],
+  ['Aussaat bis 12/2028', '2028-12-31'],
+  ['Verpakt 2026, kiemkracht gegarandeerd t/m 2029', '2029-12-31'],
+  ['Uiterste gebruiksdatum 2029\nZaden getest op kiemkracht', '2029-12-31'],
+  ['Packed far 2027', '2027-12-31'],
+  ['Packed for: 8-12 hours of sun', null],
+  ['Haltbar bis: 12.20', null],
 ])('reads the best-before date of %j', (text, expected) => {
   expect(parseBack(text).bestBefore).toBe(expected);
 });
@@ -39,6 +47,9 @@ test.each([
   ['Sow 5 seeds per pot', null],
   ['Bears juicy beefsteaks of 300 g all summer', null],
   ['800 seeds/g', null],
+  ['NET WT 500 MG', '500 mg'],
+  ['Inhalt: 800 Kom', '800 Korn'],
+  ['Inhoud: lg', '1g'],
 ])('reads the quantity of %j', (text, expected) => {
   expect(parseBack(text).quantityNote).toBe(expected);
 });

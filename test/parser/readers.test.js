@@ -34,16 +34,26 @@ describe('readMonths', () => {
     ['spring', [3, 4, 5]],
     ['late summer', [8]],
     ['from March', [3, 4]],
+    ['na ijsheiligen', [5, 6]],
+    ['après les saints de glace', [5, 6]],
+    ['Aug. u. Sept.', [8, 9]],
   ])('reads %j', (text, expected) => {
     expect(readMonths(text)).toEqual(expected);
   });
 
-  test.each(['', '13', '0', 'May Queen', 'March-', '30 cm', '2028', 'soon'])(
-    'reads no months from %j',
-    text => {
-      expect(readMonths(text)).toEqual([]);
-    },
-  );
+  test.each([
+    '',
+    '13',
+    '0',
+    'May Queen',
+    'March-',
+    '30 cm',
+    '2028',
+    'soon',
+    'maart (binnen)',
+  ])('reads no months from %j', text => {
+    expect(readMonths(text)).toEqual([]);
+  });
 });
 
 test.each([
@@ -96,6 +106,7 @@ test.each([
   ['2 à 3 semaines', 21],
   ['3 cm', null],
   ['', null],
+  ['2-4 T.', 4],
 ])('readDayCount reads %j as %j', (text, expected) => {
   expect(readDayCount(text)).toBe(expected);
 });

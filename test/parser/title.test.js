@@ -44,6 +44,14 @@ test.each([
   ['Graines de radis de 18 jours', 'Radis', 'de 18 jours'],
   ['ROTE BETE DETROIT 2', 'Rote Bete', 'Detroit 2'],
   ['Cucumbcr Marketmore', 'Cucumber', 'Marketmore'],
+  ['T0MAT0 ROMA', 'Tomato', 'Roma'],
+  ['C A R R O T\nNantes', 'Carrot', 'Nantes'],
+  ['Kaie Redbor F1', 'Kale', 'Redbor F1'],
+  ['Leek\nvar. Musselburgh', 'Leek', 'Musselburgh'],
+  ['Kale\nLacinato Organic', 'Kale', 'Lacinato'],
+  ['Cilantro/Coriander\nSanto', 'Cilantro', 'Santo'],
+  ['Common Thyme', 'Common thyme', null],
+  ['Rode biet Egyptische platronde', 'Rode biet', 'Egyptische platronde'],
 ])('divides the title line %j', (text, name, variety) => {
   expect(parsePacket({ frontLines: toLines(text) })).toMatchObject({
     name,
@@ -174,4 +182,53 @@ test('does not read a variety as a month', () => {
   });
 
   expect(fields.sowOutdoorMonths).toEqual([3]);
+});
+
+test.each([
+  ['Mild Onion Flavour', 45],
+  ['Slow To Bolt', 45],
+  ['F1 Hybrid', 45],
+  ['Feathery, aromatic leaves for fish and pickles', 32],
+  ['Perennial, garden and balcony', 60],
+])('does not take %j under the name for the variety', (text, height) => {
+  const fields = parseFront(['Hartwell', 40], ['Chives', 90], [text, height]);
+
+  expect(fields.variety).toBeNull();
+});
+
+test('takes a variety above the name when a company is the brand', () => {
+  const fields = parseFront(
+    ['Hartwell Seeds', 35],
+    ['Genovese', 50],
+    ['Basil', 90],
+  );
+
+  expect(fields).toMatchObject({
+    variety: 'Genovese',
+    brand: 'Hartwell Seeds',
+  });
+});
+
+test('takes a variety above the name when the brand is at the foot', () => {
+  const fields = parseFront(
+    ['Cherokee Purple', 90],
+    ['Tomato', 80],
+    ['Solanum lycopersicum', 30],
+    ['Hartwell', 32],
+  );
+
+  expect(fields).toMatchObject({
+    variety: 'Cherokee Purple',
+    brand: 'Hartwell',
+  });
+});
+
+test('ends the variety before a description of the same size', () => {
+  const fields = parseFront(
+    ['Tomate', 60],
+    ['Berner Rose', 36],
+    ['Rosarote, dünnschalige Früchte von unserem Hof', 36],
+  );
+
+  expect(fields.variety).toBe('Berner Rose');
 });

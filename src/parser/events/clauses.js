@@ -56,45 +56,42 @@ export const opensNextStep = clause =>
 
 const isKeyword = item => hasTag(item, ACTIVITIES) || hasTag(item, METHODS);
 
+// "Sow indoors in March outdoors in May"
+const opensLeadingLabel = (part, rest) =>
+  (hasTag(rest[0], ACTIVITIES) ||
+    (hasTag(rest[0], METHODS) && getMethod(part))) &&
+  hasTime(rest);
+
+// "Im März säen im Mai pflanzen" and "A March sowing will crop from June"
+const endsTrailingLabel = (part, rest) => {
+  const label = part.slice(part.findIndex(isTime));
+  return isTime(rest[0])
+    ? label.some(isKeyword) && !isLimitWord(label.at(-1))
+    : hasTag(rest[0], ACTIVITIES) && hasActivity(label) && hasTime(rest);
+};
+
+// "Crops in July from an April sowing"
+const describesSowing = ([item, next]) =>
+  isTime(item) && item.firstTerm.tags.number === 1 && next?.tags.sow;
+
 /** Splits a clause that holds several times, so that each has its own keywords. */
 export const splitAtTimes = clause => {
   const isLabelFirst = clause
     .slice(0, clause.findIndex(isTime))
     .some(isKeyword);
-  const startsPart = (part, index) => {
-    const item = clause[index];
+  const isBoundary = isLabelFirst ? opensLeadingLabel : endsTrailingLabel;
+  const parts = [clause.slice(0, 1)];
+  for (let index = 1; index < clause.length; index += 1) {
+    const [part, rest] = [parts.at(-1), clause.slice(index)];
     // What follows "6 weeks before" is about planting out.
-    if (part.at(-1).anchor === 'transplant') {
-      return true;
-    }
-    if (!isLabelFirst) {
-      const label = part.slice(part.findIndex(isTime));
-      // "A March sowing will crop from June"
-      return isTime(item)
-        ? label.some(isKeyword) && !isLimitWord(label.at(-1))
-        : hasActivity([item]) &&
-            hasActivity(label) &&
-            hasTime(clause.slice(index));
-    }
-    const isNewLabel =
-      hasTag(item, ACTIVITIES) || (hasTag(item, METHODS) && getMethod(part));
-    return isNewLabel && hasTime(clause.slice(index));
-  };
-  const parts = [[]];
-  clause.forEach((item, index) => {
-    // "Crops in July from an April sowing"
-    const describesSowing =
-      isTime(item) &&
-      ['a', 'an'].includes(item.firstTerm.text) &&
-      clause[index + 1]?.tags.sow;
-    const part = parts.at(-1);
-    if (
-      (index > 0 && describesSowing) ||
-      (hasTime(part) && startsPart(part, index))
-    ) {
+    const startsPart =
+      part.at(-1).anchor === 'transplant' ||
+      describesSowing(rest) ||
+      (hasTime(part) && isBoundary(part, rest));
+    if (startsPart) {
       parts.push([]);
     }
-    parts.at(-1).push(item);
-  });
+    parts.at(-1).push(clause[index]);
+  }
   return parts;
 };

@@ -2,6 +2,7 @@ import { getLastDateOfMonth, getYear } from '../../utils/dates';
 import { pickBest } from '../ranking';
 import { listValues } from '../sentences';
 import { containsTag, hasTag, isUnknownWord } from '../text/terms';
+import { isUpperCase } from '../text/tokenize';
 import { DATE_TAGS, isLimitWord } from '../values/labelledValues';
 
 const MIN_YEAR = 1980;
@@ -87,10 +88,14 @@ const toQuantityCandidate = mention => {
     clause.slice(Math.max(index - MAX_LABEL_DISTANCE, 0), index + 2),
     ['contents'],
   );
+  const text =
+    value.unit === 'weight' && isUpperCase(value.raw)
+      ? value.raw.toLowerCase()
+      : value.raw;
   const isNumeral =
     value.firstTerm.kind === 'number' && value.firstTerm.text !== '0';
   return isNumeral && !isRate(mention) && (isLabelled || !isInProse(mention))
-    ? { text: value.raw, rank: isLabelled ? 1 : 0 }
+    ? { text, rank: isLabelled ? 1 : 0 }
     : null;
 };
 

@@ -48,12 +48,11 @@ export const de = {
     cm: 'cm, zentimeter[n]',
     m: 'm, meter[n]',
     C: '[°|grad] (c|celsius), grad',
-    day: 'tag[e|en], tg, keimtage',
+    day: 'tag[e|en], t, tg, keimtage',
     week: 'woche[n], wo',
     month: 'monat[e|en]',
     weight: 'g, gr, gramm, mg, kg',
-    // "Kom" is how "Korn" is often recognized.
-    seed: 'korn, körner, samen, pillen, stück, stk, samenkörner, kom',
+    seed: 'korn, körner, samen, pillen, stück, stk, samenkörner',
   },
   types: {
     vegetable: 'gemüse[samen]',
@@ -196,7 +195,7 @@ export const de = {
       zu, auch, sich, bei, feucht, (die|den|der|junge|jungen) pflanzen,
       sämlinge, reichen, fall, jungpflanzen, erfolgt, dünn, vorbei, vorüber,
       kein[e], laufend, stehen, alte, abhalten, abwarten, anlegen, ausgang,
-      gewonnen, für [die] (früh|sommer|herbst|winter)ernte`,
+      gewonnen, für [die] (früh|sommer|herbst|winter)ernte, zur überwinterung`,
     slogan: `für, eigenen, lecker[e], aromatisch[e], ertragreich[e],
       bewährt[e], robust[e], resistent[e], bienenfreundlich, geschmack,
       schnellwachsend[e], schossfest[e], platzfest[e], reichblühend[e],

@@ -5,6 +5,7 @@ import { isQuantityUnit, isValueTerm, TOPIC_TAGS } from './roles';
 const BULLET = /^([•·*+>■●-]|\d[.)]) /;
 const OPEN_END = /[,:;(/&-]$/;
 const CLOSED_END = /[.!?]$/;
+const YEAR = /20[2-9]\d$/;
 const MIN_PROSE_TERM_COUNT = 4;
 const MAX_LABEL_TERM_COUNT = 6;
 const MAX_LABELLED_TERM_COUNT = 8;
@@ -156,6 +157,7 @@ export const continuesLine = (previous, line, rightMargin) => {
   const [last, first] = [previous.terms.at(-1), line.terms[0]];
   if (
     last.kind === 'number' &&
+    !YEAR.test(last.text) &&
     (first.tags.unit || first.tags.rangeTo) &&
     !startsWithLabel(line)
   ) {

@@ -25,14 +25,16 @@ const isUnderWideHeader = (rows, rowIndex, cell) =>
 // line of the next column.
 const isStacked = (rows, rowIndex, label, cell) => {
   const isOwnValue = other =>
-    other?.role === 'value' && getOverlap(other, cell) <= 0;
+    other?.role === 'value' &&
+    getOverlap(other, cell) <= 0 &&
+    !isQuantityUnit(other.terms.at(-1));
   const isCellLabelled =
     !label.text.endsWith(':') &&
     findAlignedCell(rows[rowIndex - 1], cell)?.role === 'label';
   return (
     isOwnValue(findAlignedCell(rows[rowIndex + 1], label)) &&
     (isCellLabelled ||
-      cell.text.includes(':') ||
+      cell.role === 'text' ||
       isOwnValue(findAlignedCell(rows[rowIndex - 1], label)))
   );
 };

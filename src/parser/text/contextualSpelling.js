@@ -25,23 +25,26 @@ export const getMonth = word => getLexicon().monthByWord.get(word);
 export const getWordTags = (text, language) =>
   matchPhrase([{ text }], 0, language)?.tags ?? {};
 
-const guessMonthWord = word => {
-  const confusedWord = findConfusedWord(word);
-  if (getMonth(confusedWord)) {
-    return confusedWord;
+const listMonthWords = () => [...getLexicon().monthByWord.keys()];
+
+/** Finds the number of the month that `word` is one letter away from, if any. */
+const guessMonth = word => {
+  const confusedMonth = getMonth(findConfusedWord(word));
+  if (confusedMonth || isKnownWord(word)) {
+    return confusedMonth;
   }
-  const similarWords = [...getLexicon().monthByWord.keys()].filter(
+  const similarWords = listMonthWords().filter(
     other => distance(other, word) === 1,
   );
   // "Juy" lost a letter of "July" more likely than it misread one of "Jun".
   const longerWords = similarWords.filter(other => other.length > word.length);
-  const guesses = longerWords.length > 0 ? longerWords : similarWords;
-  const isUnambiguous =
-    !isKnownWord(word) && new Set(guesses.map(getMonth)).size === 1;
-  return isUnambiguous ? guesses[0] : null;
+  const months = (longerWords.length > 0 ? longerWords : similarWords).map(
+    getMonth,
+  );
+  return new Set(months).size === 1 ? months[0] : null;
 };
 
-/** Corrects a word that resembles a month and is in a range with one; else null. */
+/** Corrects a word that resembles a month and is in a range with one. */
 export const correctMonth = (tokens, index, language) => {
   const { text } = tokens[index];
   const isInRange = [-1, 1].some(step => {
@@ -53,8 +56,17 @@ export const correctMonth = (tokens, index, language) => {
       getMonth(getMonth(other.text) ? other.text : findConfusedWord(other.text))
     );
   });
-  return isInRange && text.length >= MIN_WORD_LENGTH && !getMonth(text)
-    ? guessMonthWord(text)
+  const month =
+    isInRange &&
+    text.length >= MIN_WORD_LENGTH &&
+    !getMonth(text) &&
+    guessMonth(text);
+  return month
+    ? listMonthWords().find(
+        word =>
+          getMonth(word) === month &&
+          (!language || getWordTags(word, language).month),
+      )
     : null;
 };
 

@@ -5,7 +5,8 @@ const DIGIT_BY_LETTER = { l: '1', I: '1', '|': '1', O: '0', o: '0', S: '5' };
 // A short run of digits and of letters that resemble digits, such as "l5" or "2O".
 const DIGIT_LIKE_RUN =
   /(^|[\s(:x/-])([\dlI|OoS][\dlI|Oo.,]{0,5})(?=$|[\s)°"/-]|[cm]m\b|g\b)/g;
-const LONE_ONE_BEFORE_UNIT = /(^|[\s(:-])[lI|](?= ?(?:[cm]m|inch)\b|[/-]\d|")/g;
+const LONE_ONE_BEFORE_UNIT =
+  /(^|[\s(:-])[lI|](?= ?(?:[cm]m|inch|g)\b|[/-]\d|")/g;
 const SPLIT_DECIMAL = /\b(0[.,](?= \d)|\d[.,](?= 5 ?cm)) /g;
 // French writes 1.5 m as "1m50".
 const METRES_WITH_CENTIMETRES = /\b(\d)m(\d[05])\b/g;
@@ -18,8 +19,10 @@ const LOST_SLASH_IN_DATE = /\b(0[1-9]|1[0-2])[17]?(20[2-4]\d)\b/g;
 // Strokes read as digits: "V11", "1X", "111-V".
 const MISREAD_ROMAN_NUMERAL =
   /\b(?:[VX][1l|]{1,3}|[1l|][VX]|(?:11|[1Il]{3})(?= ?- ?[IVX]))(?![\w.,])/g;
+const MISREAD_GERMAN_SEED_UNIT = /(\d ?)Kom\b/g;
 const DOUBLED_FIVE = /\bS5(?= ?[cm]m)/g;
-const MISREAD_FRACTION = /\b[VY]([248])(?= ?(?:"|in\b|inch|cm))/g;
+// "½" and "¼" read as "V2" and "Va".
+const MISREAD_FRACTION = /\b[VY]([248]|a(?=[ "]))(?= ?(?:"|in\b|inch|cm))/g;
 const ZERO_IN_WORD = /(^|[^\d.,])0(?=[A-Za-z]{2}|[wW]\b)/g;
 const ONE_IN_WORD = /([A-Za-z]{2})1(?=[a-z]{3})/g;
 
@@ -40,8 +43,9 @@ export const repairRecognitionErrors = text =>
     .replace(LOST_SPACE_BEFORE_CROSS, '$1 x ')
     .replace(LOST_SLASH_IN_DATE, '$1/$2')
     .replace(MISREAD_ROMAN_NUMERAL, numeral => numeral.replace(/[1l|]/g, 'I'))
+    .replace(MISREAD_GERMAN_SEED_UNIT, '$1Korn')
     .replace(DOUBLED_FIVE, '5')
-    .replace(MISREAD_FRACTION, '1/$1')
+    .replace(MISREAD_FRACTION, (match, digit) => `1/${digit.replace('a', '4')}`)
     .replace(DIGIT_LIKE_RUN, repairDigits)
     .replace(MISREAD_CENTIMETRES, '$1cm')
     .replace(

@@ -40,7 +40,7 @@ const isSlogan = (text, words, language) => {
   const maxLowerCaseCount = hasAdjectives ? MAX_TRAILING_ADJECTIVE_COUNT : 0;
   return (
     countWords(text) > MAX_TITLE_WORD_COUNT ||
-    containsTag(words, ['descriptor']) ||
+    words.some(({ tags }) => tags.descriptor && !tags.certification) ||
     (words.filter(isLowerCaseWord).length > maxLowerCaseCount &&
       text !== text.toLowerCase())
   );

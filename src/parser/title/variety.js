@@ -1,4 +1,5 @@
 import { containsTag } from '../text/terms';
+import { isCapitalized } from '../text/tokenize';
 import { hasBrandMark, hasTitleCase } from './brand';
 import { isCategory, isPlainPhrase } from './candidates';
 import { countWords } from './phrases';
@@ -8,14 +9,13 @@ import { findLargest } from './unknownTitle';
 // Font sizes as a share of the name's.
 const CLEAR_SIZE_RATIO = 0.47;
 const MIN_SIZE_RATIO = 0.3;
-const MIN_SIZE_RATIO_ABOVE_NAME = 0.75;
+const MIN_SIZE_RATIO_ABOVE_NAME = 0.65;
 
 const SAME_SIZE_TOLERANCE = 0.13;
 const MAX_SKIPPED_COUNT = 2;
 const MAX_WORD_COUNT = 6;
 const MAX_SLOGAN_LIKE_WORD_COUNT = 5;
 const HYBRID_MARK = /\bF[1I]\b/;
-
 const LONE_HYBRID_MARK = /^F[1I](?:[ -]hybride?)?$/i;
 
 const getSizeRatio = (candidate, other) => candidate.fontSize / other.fontSize;
@@ -61,6 +61,10 @@ const findBelow = (below, above, title) => {
   const sizeRatio = isMeasured
     ? getSizeRatio(candidate, title.candidate)
     : MIN_SIZE_RATIO;
+  // The rest of a line of keywords is no name: "Vivace, jardin et balcon".
+  if (isMeasured && !candidate.startsLine && !isCapitalized(candidate.text)) {
+    return null;
+  }
   if (sizeRatio >= CLEAR_SIZE_RATIO) {
     return isClearSlogan(candidate) ? null : candidate;
   }
@@ -90,11 +94,12 @@ const isFooter = (below, title) =>
 // The line above the name is the brand, unless it is large and another line is.
 const findAbove = (below, above, title) => {
   const candidate = above.at(-1);
+  const hasCompany = [...above, ...below].some(other => other.isCompany);
   const hasBrandElsewhere =
     above.slice(0, -1).some(other => !other.isSlogan && !other.isFiller) ||
-    below.some(other => other.isCompany) ||
+    hasCompany ||
     isFooter(below, title);
-  const minSizeRatio = [...above, ...below].some(other => other.isCompany)
+  const minSizeRatio = hasCompany
     ? CLEAR_SIZE_RATIO
     : MIN_SIZE_RATIO_ABOVE_NAME;
   const isVariety =

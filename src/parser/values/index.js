@@ -1,5 +1,9 @@
 import { readFrostTiming } from './frostTimings';
-import { readLabelledDate, readLabelledNumber } from './labelledValues';
+import {
+  readLabelledDate,
+  readLabelledInches,
+  readLabelledNumber,
+} from './labelledValues';
 import { readMeasurement } from './measurements';
 import { readPeriod } from './periods';
 
@@ -12,6 +16,7 @@ const getLabel = items => {
 
 const readValue = (terms, index, label, options) =>
   readFrostTiming(terms, index) ??
+  readLabelledInches(terms, index, label) ??
   readMeasurement(terms, index) ??
   readLabelledDate(terms, index, label) ??
   readPeriod(terms, index, options) ??

@@ -1,8 +1,9 @@
 // Numbers that are a value only because of the label before them. A label is the
 // list of terms since the previous value.
 import { containsTag, hasTag, isUnknownWord, skipTerms } from '../text/terms';
+import { readAmount } from './amounts';
 import { readCalendarDate } from './dates';
-import { readMeasurement } from './measurements';
+import { convertAmount, readMeasurement } from './measurements';
 import { readPeriod } from './periods';
 
 export const DATE_TAGS = ['bestBefore', 'packedFor', 'packed', 'reference'];
@@ -22,11 +23,17 @@ const MEASUREMENT_TAGS = [
   'temperature',
   'size',
 ];
+const LENGTH_TAGS = [
+  'depth',
+  'spacing',
+  'rowSpacing',
+  'plantSpacing',
+  'seedSpacing',
+];
 const LABEL_UNITS = ['mm', 'cm', 'in', 'day', 'week', 'C', 'F', 'degree'];
-// "Sow before May 15" names a day and "8-12" a range, but "Sow by May 28" a year.
-const DAY_RATHER_THAN_YEAR = /^([01]\d|20)$/;
-
-const FULL_YEAR = /20\d\d$/;
+const DAY_RATHER_THAN_YEAR = /^[01]\d$/;
+const CUT_OFF_YEAR = /\b20$/;
+const FULL_YEAR = /\b(?:19|20)\d\d\b/;
 
 const isComplete = label =>
   label.length > 0 &&
@@ -89,6 +96,33 @@ const readNumericPeriod = (terms, index, label) => {
     : null;
 };
 
+/**
+ * Reads inches whose mark was lost or misread, as in "Depth: 1/2" and "Spacing: 24°".
+ * A bare whole number stays unread, since it may be feet.
+ */
+export const readLabelledInches = (terms, index, label) => {
+  const amount =
+    label.at(-1)?.text === ':' &&
+    containsTag(label.slice(-2), LENGTH_TAGS) &&
+    readAmount(terms, index);
+  if (!amount) {
+    return null;
+  }
+  const { low, high, endIndex } = amount;
+  const isBareFraction =
+    high.unit === null &&
+    high.value < 1 &&
+    terms[index + 1]?.text === '/' &&
+    terms[endIndex]?.kind !== 'word';
+  return isBareFraction || high.unit === 'degree'
+    ? convertAmount({
+        low: { ...low, unit: 'in' },
+        high: { ...high, unit: 'in' },
+        endIndex,
+      })
+    : null;
+};
+
 /** Reads month numbers, or an amount whose unit is in `label`; else null. */
 export const readLabelledNumber = (terms, index, label) => {
   const unit = isComplete(label) && getLabelUnit(label);
@@ -97,6 +131,16 @@ export const readLabelledNumber = (terms, index, label) => {
   }
   const value = readMeasurement(terms, index, unit);
   return value && terms[value.endIndex]?.text !== '%' ? value : null;
+};
+
+// "May 15" names a day, "8-12" a range, and "12/20" may be a year that was cut off.
+const hasShortYear = dateTerms => {
+  const lastPart = dateTerms.at(-1).text;
+  const isDayOrRange =
+    (dateTerms.length === 2 ||
+      (dateTerms.length === 3 && dateTerms[1].text === '-')) &&
+    DAY_RATHER_THAN_YEAR.test(lastPart);
+  return !isDayOrRange && !CUT_OFF_YEAR.test(lastPart);
 };
 
 /** Tells whether `term` is a word such as "until" or "before". */
@@ -117,13 +161,9 @@ export const readLabelledDate = (terms, startIndex, label) => {
     hasTag(term, ['periodPart', 'article']),
   );
   const date = readCalendarDate(terms, index);
-  const lastPart = date && terms[date.endIndex - 1].text;
-  const isDayOrRange =
-    (date?.endIndex === index + 2 ||
-      (date?.endIndex === index + 3 && terms[index + 1].text === '-')) &&
-    DAY_RATHER_THAN_YEAR.test(lastPart) &&
-    !FULL_YEAR.test(terms[index].text);
-  return !isDayOrRange && (isLabelled || FULL_YEAR.test(lastPart))
+  const dateTerms = terms.slice(index, date?.endIndex ?? index);
+  const hasFullYear = dateTerms.some(term => FULL_YEAR.test(term.text));
+  return hasFullYear || (date && isLabelled && hasShortYear(dateTerms))
     ? date
     : null;
 };

@@ -64,7 +64,8 @@ const applyUnit = (amount, defaultUnit) => ({
   high: { ...amount.high, unit: amount.high.unit ?? defaultUnit },
 });
 
-const convertAmount = (amount, defaultUnit) => {
+/** Converts the result of `readAmount` to a value; null when it has no unit. */
+export const convertAmount = (amount, defaultUnit) => {
   const unit = amount.high.unit ?? (amount.high.isWord ? null : defaultUnit);
   return unit
     ? {
