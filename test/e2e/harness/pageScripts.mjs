@@ -87,3 +87,18 @@ export const waitForQuietDom = async ({ quietMs, timeoutMs }) => {
   }
   observer.disconnect();
 };
+
+/**
+ * Init script: covers the position of each click for a moment. Playwright then
+ * waits before it clicks there again, which the app would take for a double tap.
+ */
+export const preventDoubleTaps = () => {
+  const COVER_DURATION_MS = 450;
+  const coverClickPosition = ({ clientX, clientY }) => {
+    const cover = document.createElement('div');
+    cover.style.cssText = `position: fixed; z-index: 2147483647; width: 50px; height: 50px; left: ${clientX - 25}px; top: ${clientY - 25}px`;
+    document.documentElement.append(cover);
+    setTimeout(() => cover.remove(), COVER_DURATION_MS);
+  };
+  window.addEventListener('click', coverClickPosition, { capture: true });
+};
