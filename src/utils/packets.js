@@ -62,3 +62,5 @@ export const getPacketPhotos = packet =>
   PACKET_SIDES.map(side => ({ side, key: packet[`${side}PhotoKey`] })).filter(
     ({ key }) => key,
   );
+
+export const isEmptyValue = value => value === null || value.length === 0;

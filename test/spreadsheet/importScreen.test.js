@@ -1,10 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../helpers/renderApp';
 import { press, pressButton } from '../helpers/userActions';
 import { createSeedRows, readFixture, toCsv } from './spreadsheetFiles';
-
-const setSwitch = async (name, value) =>
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
 
 const openImport = async account => {
   const { services } = await renderApp(account);
@@ -154,7 +151,7 @@ test('a column without a field goes into the notes', async () => {
 test('a column without a field can be left out', async () => {
   const services = await chooseFile('Name,Price\nLeek,£2');
 
-  await setSwitch('Add columns without a field to the notes', false);
+  await press('switch', 'Add columns without a field to the notes');
   await pressButton('Preview packets');
   await pressButton('Import 1 packet');
 
@@ -172,7 +169,7 @@ test('a frost window gets its months from the frost date', async () => {
 test('a sheet can be switched off', async () => {
   await chooseFile(readFixture('several-sheets.xlsx'));
 
-  await setSwitch('Import the sheet “Herbs”', false);
+  await press('switch', 'Import the sheet “Herbs”');
   await pressButton('Preview packets');
 
   expect(await screen.findByText('Import 2 packets')).toBeOnTheScreen();
@@ -201,7 +198,7 @@ describe('duplicates', () => {
   test('can be imported all the same', async () => {
     await previewFile(content, account);
 
-    await setSwitch('Skip duplicates', false);
+    await press('switch', 'Skip duplicates');
 
     expect(screen.getByText('Import 2 packets')).toBeOnTheScreen();
   });
@@ -240,4 +237,12 @@ test('a failure of the picker says what to do', async () => {
   expect(
     await screen.findByText(/download it to this phone/),
   ).toBeOnTheScreen();
+});
+
+test('asks for the frost dates that imported packets need', async () => {
+  await previewFile('Name,Start indoors\nTomato,6-8 weeks before last frost');
+
+  await pressButton('Import 1 packet');
+
+  expect(await screen.findByText('When do you get frost?')).toBeOnTheScreen();
 });

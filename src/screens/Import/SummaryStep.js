@@ -5,6 +5,7 @@ import ActionBar from '../../components/ActionBar';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import FrostDatesPrompt from '../../components/FrostDatesPrompt';
 import RowGroup from '../../components/RowGroup';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import { isRowProblem } from '../../spreadsheet';
@@ -36,6 +37,12 @@ const SummaryStep = ({ flow }) => {
           })}
           message={t('spreadsheet.importedMessage')}
         >
+          <FrostDatesPrompt
+            frostWindows={flow.entries.flatMap(
+              ({ packet }) => packet.frostWindows,
+            )}
+            message={t('spreadsheet.frostMessage')}
+          />
           {exceptions.length > 0 && (
             <RowGroup>
               {exceptions.map(([name, count]) => (

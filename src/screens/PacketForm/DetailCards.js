@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import FieldRow from '../../components/FieldRow';
-import FrostDatesPrompt from './FrostDatesPrompt';
+import FrostDatesQuestion from './FrostDatesQuestion';
 import PacketTextField from './PacketTextField';
 import StockCard from './StockCard';
 import WindowField from './WindowField';
@@ -13,7 +13,7 @@ const DetailCards = () => {
   const { t } = useTranslation();
   return (
     <>
-      <FrostDatesPrompt />
+      <FrostDatesQuestion />
       <WindowSuggestion />
       <Card>
         <WindowField windowName="indoor" />

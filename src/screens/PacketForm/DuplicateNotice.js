@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import RestockSheet from '../../components/RestockSheet';
+import { selectPacketById } from '../../store';
 import { selectPacketsByDuplicateKey } from '../../store/duplicateSelectors';
 import { getDuplicateKey, getPacketTitle } from '../../utils/packets';
 import { usePacketFormContext } from './PacketFormContext';
@@ -17,12 +18,13 @@ const DuplicateNotice = ({ onRestocked }) => {
   const packetsByKey = useSelector(selectPacketsByDuplicateKey);
   const [dismissedId, setDismissedId] = useState(null);
   const [isRestocking, setIsRestocking] = useState(false);
-  const duplicate = useWatch({
+  const duplicateId = useWatch({
     control,
     name: ['name', 'variety'],
     compute: ([name, variety]) =>
-      packetsByKey.get(getDuplicateKey({ name, variety })) ?? null,
+      packetsByKey.get(getDuplicateKey({ name, variety }))?.id ?? null,
   });
+  const duplicate = useSelector(state => selectPacketById(state, duplicateId));
 
   if (!duplicate || duplicate.id === dismissedId) {
     return null;
@@ -59,7 +61,7 @@ const DuplicateNotice = ({ onRestocked }) => {
         initialBestBefore={scan?.fields.bestBefore}
         isVisible={isRestocking}
         onClose={() => setIsRestocking(false)}
-        onRestocked={() => onRestocked(packetId)}
+        onRestocked={() => onRestocked(duplicate)}
       />
     </>
   );

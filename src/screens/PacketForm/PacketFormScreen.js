@@ -7,7 +7,7 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import StackHeader from '../../components/StackHeader';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectPacketById } from '../../store';
-import { getPacketTitle } from '../../utils/packets';
+import { getPacketTitle, isEmptyValue } from '../../utils/packets';
 import DetailCards from './DetailCards';
 import DuplicateNotice from './DuplicateNotice';
 import FormActions from './FormActions';
@@ -26,7 +26,7 @@ const getMode = ({ packetId, scan }) => {
 };
 
 const isUnreadable = ({ rawScanText, ...fields }) =>
-  Object.values(fields).every(value => value === null || value.length === 0);
+  Object.values(fields).every(isEmptyValue);
 
 /** Reviews `params.scan`, edits `params.packetId` or, with neither, adds a packet. */
 const PacketFormScreen = ({ navigation, route }) => {
@@ -68,9 +68,9 @@ const PacketFormScreen = ({ navigation, route }) => {
     navigation.replace('Scan', { savedTitle: getPacketTitle(fields) });
   };
 
-  const createSubmitHandler = onSaved =>
+  const createSubmitHandler = (onSaved, duplicate) =>
     handleSubmit(async fields => {
-      const id = await savePacket(fields);
+      const id = await savePacket(fields, duplicate);
       if (id) {
         onSaved(id, fields);
       }
@@ -106,7 +106,11 @@ const PacketFormScreen = ({ navigation, route }) => {
           />
           <IdentityCard />
           {mode !== 'edit' && !isSaving && (
-            <DuplicateNotice onRestocked={leaveForDetail} />
+            <DuplicateNotice
+              onRestocked={duplicate =>
+                createSubmitHandler(leaveForDetail, duplicate)()
+              }
+            />
           )}
           <DetailCards />
         </ScreenScrollView>

@@ -5,10 +5,12 @@ import { useServices } from '../../context/ServicesProvider';
 import { useToast } from '../../context/ToastProvider';
 import { createPacket, updatePacket } from '../../store';
 import { getChangedFields } from './formValues';
+import { pickMissingFields, pickMissingPhotoUris } from './missingFields';
 
 /**
- * Updates `packet` or, without one, creates a packet. `savePacket` resolves to
- * the packet's id, or to null after telling the grower that it failed.
+ * `savePacket(fields, duplicate)` completes `duplicate` when given; else it
+ * updates `packet` or, without one, creates a packet. It resolves to the
+ * packet's id, or to null after telling the grower that it failed.
  */
 export const useSavePacket = ({ packet, initialFields, photoUris }) => {
   const { t } = useTranslation();
@@ -17,7 +19,13 @@ export const useSavePacket = ({ packet, initialFields, photoUris }) => {
   const { crashReporter } = useServices();
   const [isSaving, setIsSaving] = useState(false);
 
-  const writePacket = async fields => {
+  const writePacket = async (fields, duplicate) => {
+    if (duplicate) {
+      const changes = pickMissingFields(duplicate, fields);
+      const uris = pickMissingPhotoUris(duplicate, photoUris);
+      await dispatch(updatePacket(duplicate.id, changes, uris));
+      return duplicate.id;
+    }
     if (packet) {
       const changes = getChangedFields(fields, initialFields);
       await dispatch(updatePacket(packet.id, changes, photoUris));
@@ -28,10 +36,10 @@ export const useSavePacket = ({ packet, initialFields, photoUris }) => {
     return dispatch(createPacket(newFields, photoUris));
   };
 
-  const savePacket = async fields => {
+  const savePacket = async (fields, duplicate) => {
     setIsSaving(true);
     try {
-      return await writePacket(fields);
+      return await writePacket(fields, duplicate);
     } catch (error) {
       crashReporter.recordError(error);
       showToast(t('form.saveFailed'));

@@ -113,6 +113,18 @@ export const states = [
     account,
     setUp: ({ device }) => importSpreadsheet(device, seedList, 3),
   },
+  {
+    name: 'summary-frost',
+    setUp: ({ device }) =>
+      importSpreadsheet(
+        device,
+        createCsvFile([
+          'Name,Start indoors',
+          'Tomato,6-8 weeks before last frost',
+        ]),
+        1,
+      ),
+  },
   createRefusalState('file-too-large', () =>
     createBinaryFile('Seeds with photos.xlsx', Buffer.alloc(31 * 2 ** 20)),
   ),

@@ -50,8 +50,10 @@ export default {
   duplicate: {
     title: 'Schon in deiner Sammlung',
     message: {
-      inStock: 'Du hast {{title}} vorrätig.',
-      usedUp: 'Du hast {{title}} als aufgebraucht markiert.',
+      inStock:
+        'Du hast {{title}} vorrätig. Auffüllen ergänzt auch fehlende Angaben.',
+      usedUp:
+        'Du hast {{title}} als aufgebraucht markiert. Auffüllen ergänzt auch fehlende Angaben.',
     },
     open: 'Öffnen',
     restock: 'Auffüllen',

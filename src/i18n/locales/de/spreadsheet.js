@@ -153,4 +153,6 @@ export default {
     done: 'Gesät',
     skipped: 'Ausgelassen',
   },
+  frostMessage:
+    'Einige dieser Tütchen rechnen ab dem Frost. Gib die üblichen Termine für deinen Garten ein, dann bekommen sie ihre Monate.',
 };

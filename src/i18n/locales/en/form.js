@@ -50,8 +50,10 @@ export default {
   duplicate: {
     title: 'Already in your library',
     message: {
-      inStock: 'You have {{title}} in stock.',
-      usedUp: 'You have {{title}}, marked as used up.',
+      inStock:
+        'You have {{title}} in stock. Restocking also adds the details it lacks.',
+      usedUp:
+        'You have {{title}}, marked as used up. Restocking also adds the details it lacks.',
     },
     open: 'Open it',
     restock: 'Restock it',

@@ -150,4 +150,6 @@ export default {
     done: 'Sown',
     skipped: 'Skipped',
   },
+  frostMessage:
+    'Some of these packets count from the frost. Enter your garden’s usual dates and they get their months.',
 };

@@ -50,8 +50,10 @@ export default {
   duplicate: {
     title: 'Déjà dans votre grainothèque',
     message: {
-      inStock: 'Vous avez {{title}} en stock.',
-      usedUp: 'Vous avez {{title}}, marqué comme épuisé.',
+      inStock:
+        'Vous avez {{title}} en stock. Le réassortir ajoute aussi les informations manquantes.',
+      usedUp:
+        'Vous avez {{title}}, marqué comme épuisé. Le réassortir ajoute aussi les informations manquantes.',
     },
     open: 'L’ouvrir',
     restock: 'Le réassortir',

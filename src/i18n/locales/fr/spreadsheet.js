@@ -153,4 +153,6 @@ export default {
     done: 'Semé',
     skipped: 'Ignoré',
   },
+  frostMessage:
+    'Certains de ces sachets comptent à partir des gelées. Saisissez les dates habituelles de votre jardin et ils auront leurs mois.',
 };

@@ -50,8 +50,10 @@ export default {
   duplicate: {
     title: 'Staat al in je bibliotheek',
     message: {
-      inStock: 'Je hebt {{title}} op voorraad.',
-      usedUp: 'Je hebt {{title}}, gemarkeerd als op.',
+      inStock:
+        'Je hebt {{title}} op voorraad. Aanvullen voegt ook de ontbrekende gegevens toe.',
+      usedUp:
+        'Je hebt {{title}}, gemarkeerd als op. Aanvullen voegt ook de ontbrekende gegevens toe.',
     },
     open: 'Openen',
     restock: 'Aanvullen',

@@ -152,4 +152,6 @@ export default {
     done: 'Gezaaid',
     skipped: 'Overgeslagen',
   },
+  frostMessage:
+    'Sommige van deze zakjes rekenen vanaf de vorst. Vul de gebruikelijke data voor je tuin in, dan krijgen ze hun maanden.',
 };

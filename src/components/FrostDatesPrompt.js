@@ -1,27 +1,22 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import FrostDateFields from '../../components/FrostDateFields';
-import SectionHeader from '../../components/SectionHeader';
-import { getMonthsFromFrostWindows } from '../../planning/frostWindows';
 import {
   selectPreferences,
   selectSettings,
   setPreferences,
   updateSettings,
-} from '../../store';
-import { usePacketFormContext } from './PacketFormContext';
+} from '../store';
+import AppText from './AppText';
+import Button from './Button';
+import Card from './Card';
+import FrostDateFields from './FrostDateFields';
+import SectionHeader from './SectionHeader';
 
-/** Asks for the frost dates that this packet needs, and saves each at once. */
-const FrostDatesPrompt = () => {
+/** Asks for the frost dates that `frostWindows` need, and saves each at once. */
+const FrostDatesPrompt = ({ frostWindows, message, onSaved }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { control, setValue } = usePacketFormContext();
-  const frostWindows = useWatch({ control, name: 'frostWindows' });
   const { lastFrostDate, firstFrostDate } = useSelector(selectSettings);
   const { hasDeclinedFrostDates } = useSelector(selectPreferences);
   const frostDates = { lastFrostDate, firstFrostDate };
@@ -39,9 +34,7 @@ const FrostDatesPrompt = () => {
 
   const saveFrostDates = nextDates => {
     dispatch(updateSettings(nextDates));
-    Object.entries(getMonthsFromFrostWindows(frostWindows, nextDates)).forEach(
-      ([name, months]) => setValue(name, months),
-    );
+    onSaved?.(nextDates);
   };
 
   const declineFrostDates = () => {
@@ -56,7 +49,7 @@ const FrostDatesPrompt = () => {
         iconColor="indoor"
         title={t('form.frost.title')}
       />
-      <AppText color="textSecondary">{t('form.frost.message')}</AppText>
+      <AppText color="textSecondary">{message}</AppText>
       <FrostDateFields frostDates={frostDates} onChange={saveFrostDates} />
       {lacksFrostDate && (
         <Button
