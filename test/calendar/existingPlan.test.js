@@ -147,3 +147,25 @@ describe('a series', () => {
     expect(screen.queryByText('This and later ones')).toBeNull();
   });
 });
+
+test('shows the measurements needed for sowing', async () => {
+  await renderCalendar({
+    packets: [{ ...CARROT, depthMm: 10, rowSpacingMm: 300 }],
+    plans: [CARROT_PLAN],
+  });
+
+  await pressButton(PLAN_ROW);
+
+  expect(
+    await screen.findByText('Depth 1 cm · Row spacing 30 cm'),
+  ).toBeOnTheScreen();
+});
+
+test('leads to its packet', async () => {
+  await renderCalendar({ plans: [CARROT_PLAN] });
+  await pressButton(PLAN_ROW);
+
+  await submitSheet('Open packet');
+
+  expect(screen.getByRole('button', { name: 'Add to plan' })).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../context/TodayProvider';
@@ -15,6 +16,7 @@ import { getPlanFormValues, usePlanForm } from './usePlanForm';
 
 const ExistingPlanSheet = ({ planId, isVisible, onClose, onHidden }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const { formatDayHeading } = usePlanDateFormat();
   const { editPlan, removePlans, setPlanStatus } = usePlanActions();
@@ -53,6 +55,11 @@ const ExistingPlanSheet = ({ planId, isVisible, onClose, onHidden }) => {
     }
   };
 
+  const openPacket = () =>
+    closeAfter(() =>
+      navigation.navigate('PacketDetail', { packetId: packet.id }),
+    );
+
   const showOverview = () => setPageName('overview');
   const showForm = () => {
     form.reset(getPlanFormValues(plan));
@@ -80,6 +87,7 @@ const ExistingPlanSheet = ({ planId, isVisible, onClose, onHidden }) => {
           plan={plan}
           packet={packet}
           laterPlanCount={laterPlans.length}
+          onOpenPacket={openPacket}
           onEdit={showForm}
           onSkip={() => changeStatus('skipped')}
           onDelete={() =>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../context/FormattersProvider';
 import { isPlanned } from '../../planning/planDates';
 import { SPACING } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
+import Banner from '../Banner';
 import Card from '../Card';
 import MenuRow from '../MenuRow';
 import RowGroup from '../RowGroup';
@@ -12,17 +14,26 @@ import PacketSummary from './PacketSummary';
 import PlanDetails from './PlanDetails';
 import { usePlanBadges } from './usePlanBadges';
 
+const LENGTH_FIELDS = ['depthMm', 'plantSpacingMm', 'rowSpacingMm'];
+
 /** The first page of an existing plan's sheet: what it is, and its actions. */
 const PlanOverview = ({
   plan,
   packet,
   laterPlanCount,
+  onOpenPacket,
   onEdit,
   onSkip,
   onDelete,
 }) => {
   const { t } = useTranslation();
   const badges = usePlanBadges(plan, packet);
+  const { formatLength } = useFormatters();
+  const measurements = joinDetails(
+    LENGTH_FIELDS.filter(name => packet[name] !== null).map(
+      name => `${t(`common.field.${name}`)} ${formatLength(packet[name])}`,
+    ),
+  );
   return (
     <SheetScrollView>
       <Card style={styles.card}>
@@ -41,6 +52,9 @@ const PlanOverview = ({
           )}
         </PacketSummary>
       </Card>
+      {measurements !== '' && (
+        <Banner tone="info" icon="resize-outline" message={measurements} />
+      )}
       {Boolean(plan.note) && (
         <View style={styles.note}>
           <AppText variant="label" color="textSecondary">
@@ -50,6 +64,11 @@ const PlanOverview = ({
         </View>
       )}
       <RowGroup>
+        <MenuRow
+          icon="albums-outline"
+          label={t('settings.openPacket')}
+          onPress={onOpenPacket}
+        />
         <MenuRow
           icon="calendar-outline"
           label={t('calendar.plan.edit')}
