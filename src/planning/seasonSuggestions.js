@@ -52,9 +52,9 @@ const memoizeCandidates = context => {
   };
 };
 
-// A skipped sowing, or one done in an earlier season, does not count.
+// A skipped sowing, or one of an earlier season, does not count.
 const findExistingPlan = (plans, seasonStartDate) =>
-  plans.find(isPlanned) ??
+  plans.find(plan => isPlanned(plan) && plan.date > seasonStartDate) ??
   plans.find(plan => plan.status === 'done' && plan.date > seasonStartDate) ??
   null;
 

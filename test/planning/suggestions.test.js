@@ -65,6 +65,7 @@ describe('suggestSeason', () => {
 
   test.each([
     ['planned', '2027-05-01', false],
+    ['planned', '2026-05-01', true],
     ['done', '2027-03-01', false],
     ['done', '2026-05-01', true],
     ['skipped', '2027-04-01', true],

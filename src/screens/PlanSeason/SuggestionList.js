@@ -34,16 +34,18 @@ const SuggestionList = ({ entries, onChange, onAdjust }) => {
           title={t(`calendar.season.group.${group}`)}
           style={styles.title}
         />
-        <Button
-          variant="text"
-          isCompact
-          label={
-            isSelected
-              ? t('calendar.season.selectAll')
-              : t('calendar.season.selectNone')
-          }
-          onPress={() => onChange(packetIds, { isSelected })}
-        />
+        {group !== 'noWindow' && (
+          <Button
+            variant="text"
+            isCompact
+            label={
+              isSelected
+                ? t('calendar.season.selectAll')
+                : t('calendar.season.selectNone')
+            }
+            onPress={() => onChange(packetIds, { isSelected })}
+          />
+        )}
       </View>
     );
   };

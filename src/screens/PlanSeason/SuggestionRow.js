@@ -20,6 +20,7 @@ const SuggestionRow = ({
   packet,
   date,
   method,
+  hasWindow,
   existingPlan,
   isSelected,
   onChange,
@@ -32,6 +33,17 @@ const SuggestionRow = ({
   const { formatDate } = useFormatters();
   const { formatPlanDate } = usePlanDateFormat();
   const methodName = t(`common.window.${method}`);
+  // Without a window, the date and method are only a starting point.
+  const isUndecided = !hasWindow && !isSelected;
+
+  const describeState = () => {
+    if (existingPlan && !isSelected) {
+      return t(`calendar.season.existing.${existingPlan.status}`, {
+        date: formatPlanDate(existingPlan.date),
+      });
+    }
+    return isUndecided ? t('common.noWindows') : methodName;
+  };
 
   return (
     <Card style={styles.card}>
@@ -45,11 +57,7 @@ const SuggestionRow = ({
         <CheckCircle isChecked={isSelected} />
         <PacketSummary packet={packet}>
           <AppText variant="caption" color="textSecondary">
-            {existingPlan && !isSelected
-              ? t(`calendar.season.existing.${existingPlan.status}`, {
-                  date: formatPlanDate(existingPlan.date),
-                })
-              : methodName}
+            {describeState()}
           </AppText>
         </PacketSummary>
       </Touchable>
@@ -62,7 +70,9 @@ const SuggestionRow = ({
         style={[styles.date, isSelected && styles.selectedDate]}
       >
         <AppText variant="label" color="primary" style={styles.dateText}>
-          {formatDate(date, 'shortDayMonth')}
+          {isUndecided
+            ? t('calendar.season.chooseDate')
+            : formatDate(date, 'shortDayMonth')}
         </AppText>
         {getYear(date) !== getYear(today) && (
           <AppText variant="badge" color="primary">

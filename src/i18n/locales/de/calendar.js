@@ -143,5 +143,6 @@ export default {
     done: 'Fertig',
     nothingSelected: 'Wähle ein Tütchen',
     save: '{{sowings}} speichern',
+    chooseDate: 'Wählen',
   },
 };

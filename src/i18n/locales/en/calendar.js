@@ -141,5 +141,6 @@ export default {
     done: 'Done',
     nothingSelected: 'Tick a packet to plan it',
     save: 'Save {{sowings}}',
+    chooseDate: 'Choose',
   },
 };

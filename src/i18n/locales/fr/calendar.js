@@ -74,16 +74,16 @@ export default {
     save: 'Enregistrer le semis',
   },
   inWindow: {
-    indoor: 'Dans sa période en intérieur, {{range}}',
-    outdoor: 'Dans sa période en extérieur, {{range}}',
+    indoor: 'Dans sa période sous abri, {{range}}',
+    outdoor: 'Dans sa période en pleine terre, {{range}}',
   },
   outsideWindow: {
-    indoor: 'Hors de sa période en intérieur, {{range}}',
-    outdoor: 'Hors de sa période en extérieur, {{range}}',
+    indoor: 'Hors de sa période sous abri, {{range}}',
+    outdoor: 'Hors de sa période en pleine terre, {{range}}',
   },
   noWindow: {
-    indoor: 'Le sachet n’indique aucun mois en intérieur',
-    outdoor: 'Le sachet n’indique aucun mois en extérieur',
+    indoor: 'Le sachet n’indique aucun mois sous abri',
+    outdoor: 'Le sachet n’indique aucun mois en pleine terre',
   },
   picker: {
     search: 'Chercher un sachet',
@@ -144,5 +144,6 @@ export default {
     done: 'Terminé',
     nothingSelected: 'Cochez un sachet',
     save: 'Enregistrer {{sowings}}',
+    chooseDate: 'Choisir',
   },
 };

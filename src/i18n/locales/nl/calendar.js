@@ -71,7 +71,7 @@ export default {
     note: 'Notitie',
     notePlaceholder: 'Welk bed of bakje?',
     invalidText: 'Gebruik maximaal {{maxLength}} gewone tekens.',
-    save: 'Planning bewaren',
+    save: 'Planning opslaan',
   },
   inWindow: {
     indoor: 'In de zaaitijd voor binnen, {{range}}',
@@ -117,7 +117,7 @@ export default {
     moved_other: '{{count}} zaaimomenten verplaatst',
     deleted_one: 'Zaaimoment verwijderd',
     deleted_other: '{{count}} zaaimomenten verwijderd',
-    edited: 'Planning bewaard',
+    edited: 'Planning opgeslagen',
     status: {
       done: 'Gemarkeerd als gezaaid',
       skipped: 'Zaaimoment overgeslagen',
@@ -143,6 +143,7 @@ export default {
     adjust: 'Datum wijzigen voor {{packet}}, {{sowing}}',
     done: 'Klaar',
     nothingSelected: 'Vink een zakje aan',
-    save: '{{sowings}} bewaren',
+    save: '{{sowings}} opslaan',
+    chooseDate: 'Kiezen',
   },
 };
