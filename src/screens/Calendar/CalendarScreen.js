@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
@@ -7,6 +7,7 @@ import SegmentedControl from '../../components/SegmentedControl';
 import TabHeader from '../../components/TabHeader';
 import { useFormatters } from '../../context/FormattersProvider';
 import { useToday } from '../../context/TodayProvider';
+import { useChosenPeriod } from '../../hooks/useChosenPeriod';
 import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { countSowings, getPlansInPeriod } from '../../planning/calendarRows';
 import { getEarlierDate, getLastPlanDate } from '../../planning/planDates';
@@ -37,17 +38,18 @@ const CalendarScreen = ({ route: { params } }) => {
   const plans = useSelectorWhileFocused(selectAllPlans);
   const isLoading = useSelectorWhileFocused(selectIsLoading);
   const [view, setView] = useState('month');
-  // While null, the month and the year follow today.
-  const [chosenYearMonth, setChosenYearMonth] = useState(null);
-  const [chosenYear, setChosenYear] = useState(null);
-  const yearMonth = chosenYearMonth ?? getYearMonth(today);
-  const year = chosenYear ?? getYear(today);
+  const [yearMonth, setChosenYearMonth] = useChosenPeriod(getYearMonth(today));
+  const [year, setChosenYear] = useChosenPeriod(getYear(today));
   const isMonthView = view === 'month';
+
+  const showDate = useEffectEvent(date => {
+    setView('month');
+    setChosenYearMonth(getYearMonth(date));
+  });
 
   useEffect(() => {
     if (params?.date) {
-      setView('month');
-      setChosenYearMonth(getYearMonth(params.date));
+      showDate(params.date);
     }
   }, [params]);
 
@@ -97,6 +99,7 @@ const CalendarScreen = ({ route: { params } }) => {
       {isLoading && <LoadingState message={t('calendar.loading')} />}
       {!isLoading && isMonthView && (
         <MonthView
+          key={params?.date}
           yearMonth={yearMonth}
           dateRange={dateRange}
           onChange={setChosenYearMonth}

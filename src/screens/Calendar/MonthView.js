@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import RecyclingList from '../../components/RecyclingList';
+import SyncRefreshControl from '../../components/SyncRefreshControl';
 import { useFormatters } from '../../context/FormattersProvider';
 import { useToday } from '../../context/TodayProvider';
 import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
@@ -44,6 +45,7 @@ const MonthView = ({ yearMonth, dateRange, onChange }) => {
           />
         </>
       }
+      refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import FirstSyncState from '../../components/FirstSyncState';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SyncRefreshControl from '../../components/SyncRefreshControl';
 import { useToday } from '../../context/TodayProvider';
+import { useChosenPeriod } from '../../hooks/useChosenPeriod';
 import { useSelectorWhileFocused } from '../../hooks/useSelectorWhileFocused';
 import { buildSowingRows, isSowableInMonth } from '../../planning/monthSowings';
 import { selectIsAwaitingFirstSync } from '../../store';
@@ -24,10 +25,7 @@ const ThisMonthScreen = () => {
   const isAwaitingFirstSync = useSelectorWhileFocused(
     selectIsAwaitingFirstSync,
   );
-  // A chosen month lapses when a new month begins.
-  const [choice, setChoice] = useState(null);
-  const yearMonth =
-    choice?.chosenIn === currentYearMonth ? choice.yearMonth : currentYearMonth;
+  const [yearMonth, showMonth] = useChosenPeriod(currentYearMonth);
   const month = getMonth(yearMonth);
   const isCurrentMonth = yearMonth === currentYearMonth;
 
@@ -39,9 +37,6 @@ const ThisMonthScreen = () => {
     () => buildSowingRows(sowablePackets, month),
     [sowablePackets, month],
   );
-
-  const showMonth = chosenYearMonth =>
-    setChoice({ yearMonth: chosenYearMonth, chosenIn: currentYearMonth });
 
   return (
     <Screen>
@@ -68,7 +63,7 @@ const ThisMonthScreen = () => {
           )}
         </ScreenScrollView>
       )}
-      {!isCurrentMonth && <ReturnButton onPress={() => setChoice(null)} />}
+      {!isCurrentMonth && <ReturnButton onPress={() => showMonth(null)} />}
     </Screen>
   );
 };
