@@ -5,8 +5,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, createStylesHook } from '../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-// Clears the tab bar and the action bar.
-const BOTTOM_OFFSET = 76;
+// Clears the tab bar with the Scan button above it, and the action bars.
+const BOTTOM_OFFSET = 144;
 
 const Toast = ({ message, actions, onActionPress }) => {
   const styles = useStyles();

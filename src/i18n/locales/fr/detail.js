@@ -47,7 +47,7 @@ export default {
     leave: 'Revenir en arrière',
   },
   restock: {
-    action: 'Regarnir',
+    action: 'Réassortir',
     isFreshSeed: 'Ce sont des graines fraîches',
     replacesDates:
       'La date limite, l’année d’ensachage et le test de germination des anciennes graines sont effacés. Les notes et les semis restent.',

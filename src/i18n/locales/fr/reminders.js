@@ -1,14 +1,14 @@
 export default {
   channelName: 'Rappels de semis',
   sowingTitle: {
-    indoor: 'Semez {{packet}} à l’intérieur',
-    outdoor: 'Semez {{packet}} en extérieur',
+    indoor: 'Semez {{packet}} sous abri',
+    outdoor: 'Semez {{packet}} en pleine terre',
   },
   plannedToday: 'Prévu aujourd’hui',
   summaryTitle: '{{planCount}} semis aujourd’hui',
   summaryItem: {
-    indoor: '{{packet}} à l’intérieur',
-    outdoor: '{{packet}} en extérieur',
+    indoor: '{{packet}} sous abri',
+    outdoor: '{{packet}} en pleine terre',
   },
   noticeTitle: 'Ouvrez Sowshelf pour recevoir les prochains rappels',
   noticeBody: 'D’autres semis sont prévus à partir de demain.',

@@ -24,7 +24,7 @@ export default {
   showAll: 'Toon alle {{total}}',
   notes: {
     placeholder: 'Hoe groeide het? Wat zou je anders doen?',
-    autosave: 'Wordt bewaard terwijl je typt',
+    autosave: 'Wordt opgeslagen terwijl je typt',
     length: '{{length}} van {{maxLength}} tekens',
     done: 'Klaar',
   },
@@ -86,7 +86,7 @@ export default {
       fair: 'Nog bruikbaar. Zaai dichter dan anders.',
       poor: 'Er komt weinig op. Vers zaad is een veiligere keuze.',
     },
-    save: 'Proef bewaren',
-    saved: 'Kiemproef bewaard',
+    save: 'Proef opslaan',
+    saved: 'Kiemproef opgeslagen',
   },
 };

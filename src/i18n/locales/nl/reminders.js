@@ -14,7 +14,7 @@ export default {
   noticeBody: 'Vanaf morgen staan er meer zaaimomenten gepland.',
   offTitle: 'Herinneringen staan uit',
   offMessage:
-    'Je planning is bewaard. Sta meldingen toe voor een herinnering op de dag zelf.',
-  savedWhileOff: 'Bewaard. Herinneringen staan uit.',
+    'Je planning is opgeslagen. Sta meldingen toe voor een herinnering op de dag zelf.',
+  savedWhileOff: 'Opgeslagen. Herinneringen staan uit.',
   turnOn: 'Herinneringen aanzetten',
 };
