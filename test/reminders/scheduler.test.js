@@ -15,7 +15,7 @@ import {
   expectReminderDates,
   planCarrot,
   renderCalendar,
-  } from '../calendar/helpers';
+} from '../calendar/helpers';
 import { changeAppState } from '../helpers/changeAppState';
 import { seedAccount } from '../helpers/seedAccount';
 import { pickDateOrTime, press, pressButton } from '../helpers/userActions';
