@@ -9,13 +9,12 @@ const nameKeyByPacket = new WeakMap();
 
 // The tab sorts before a space, so "Pea" with any variety precedes "Pea shoots".
 const getNameKey = packet => {
-  if (!nameKeyByPacket.has(packet)) {
-    nameKeyByPacket.set(
-      packet,
-      foldText(`${packet.name}\t${packet.variety ?? ''}\t`) + packet.id,
-    );
+  let key = nameKeyByPacket.get(packet);
+  if (key === undefined) {
+    key = foldText(`${packet.name}\t${packet.variety ?? ''}\t`) + packet.id;
+    nameKeyByPacket.set(packet, key);
   }
-  return nameKeyByPacket.get(packet);
+  return key;
 };
 
 const getAgeKey = packet =>
@@ -26,8 +25,10 @@ const getAgeKey = packet =>
 // The keys are unique. The default sort compares them in native code, which is
 // several times faster than a comparator under an interpreter.
 const sortByKey = (packets, getKey) => {
-  const packetByKey = new Map(packets.map(packet => [getKey(packet), packet]));
-  return [...packetByKey.keys()].sort().map(key => packetByKey.get(key));
+  const keys = packets.map(getKey);
+  const packetByKey = new Map();
+  keys.forEach((key, index) => packetByKey.set(key, packets[index]));
+  return keys.sort().map(key => packetByKey.get(key));
 };
 
 const SORT_BY_ORDER = {
