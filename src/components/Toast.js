@@ -5,12 +5,13 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, createStylesHook } from '../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-// Clears the tab bar with the Scan button above it, and the action bars.
-const BOTTOM_OFFSET = 144;
+// Clears the tab bar and the action bar.
+const BOTTOM_OFFSET = 76;
 
-const Toast = ({ message, actions, onActionPress }) => {
+const Toast = ({ message, actions, clearance, onActionPress }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + BOTTOM_OFFSET + clearance;
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -24,10 +25,7 @@ const Toast = ({ message, actions, onActionPress }) => {
   }, [opacity]);
 
   return (
-    <Animated.View
-      role="status"
-      style={[styles.toast, { opacity, bottom: insets.bottom + BOTTOM_OFFSET }]}
-    >
+    <Animated.View role="status" style={[styles.toast, { opacity, bottom }]}>
       <AppText
         color="toastText"
         maxFontSizeMultiplier={1.5}

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
   useCallback,
@@ -12,9 +13,11 @@ const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
 const ToastContext = createContext(null);
+const SetClearanceContext = createContext(null);
 
 export const ToastProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
+  const [clearance, setClearance] = useState(0);
 
   const showToast = useCallback(
     (message, actions = []) => setToast({ message, actions }),
@@ -39,8 +42,14 @@ export const ToastProvider = ({ children }) => {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast {...toast} onActionPress={handleActionPress} />}
+      <SetClearanceContext value={setClearance}>{children}</SetClearanceContext>
+      {toast && (
+        <Toast
+          {...toast}
+          clearance={clearance}
+          onActionPress={handleActionPress}
+        />
+      )}
     </ToastContext>
   );
 };
@@ -50,3 +59,14 @@ export const ToastProvider = ({ children }) => {
  * `{label, onPress}`. A new toast replaces the visible one.
  */
 export const useToast = () => useContext(ToastContext);
+
+/** Raises toasts by `height` while the screen is focused, to clear a floating button. */
+export const useToastClearance = height => {
+  const setClearance = useContext(SetClearanceContext);
+  useFocusEffect(
+    useCallback(() => {
+      setClearance(height);
+      return () => setClearance(0);
+    }, [height, setClearance]),
+  );
+};

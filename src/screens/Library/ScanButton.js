@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
+import { useToastClearance } from '../../context/ToastProvider';
 import { RADIUS, SPACING, createStylesHook } from '../../theme';
 
 const BUTTON_HEIGHT = 58;
@@ -13,6 +14,7 @@ const ScanButton = () => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  useToastClearance(BUTTON_HEIGHT + SPACING.small);
   return (
     <Button
       label={t('library.scan')}
