@@ -48,6 +48,7 @@ const createContext = async (browser, options) => {
   }
   await context.addInitScript(pageScripts.overrideOnlineState);
   await context.addInitScript(pageScripts.preventDoubleTaps);
+  await context.addInitScript(pageScripts.blockSlidingSheets);
   await context.addInitScript(
     pageScripts.seedLocalStorage,
     Object.fromEntries(

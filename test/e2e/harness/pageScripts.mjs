@@ -102,3 +102,15 @@ export const preventDoubleTaps = () => {
   };
   window.addEventListener('click', coverClickPosition, { capture: true });
 };
+
+/**
+ * Init script: a sliding sheet takes no clicks, so Playwright waits for it. On a
+ * busy machine the sheet can move between the press and the release.
+ */
+export const blockSlidingSheets = () => {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(
+    `[role='dialog'] [style*='translateY(']:not([style*='translateY(0px)']) * { pointer-events: none !important }`,
+  );
+  document.adoptedStyleSheets.push(styleSheet);
+};
