@@ -28,7 +28,9 @@ const CameraScreenLayout = ({
   };
   return (
     <View style={styles.screen}>
-      <View style={StyleSheet.absoluteFill}>{background}</View>
+      <View style={[StyleSheet.absoluteFill, styles.background]}>
+        {background}
+      </View>
       <View style={[styles.overlay, padding]}>
         <View style={styles.topBar}>
           <IconButton
@@ -62,9 +64,9 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     screen: {
       flex: 1,
-      overflow: 'hidden',
       backgroundColor: colors.cameraBackground,
     },
+    background: { overflow: 'hidden' },
     overlay: {
       flex: 1,
       justifyContent: 'space-between',

@@ -37,12 +37,6 @@ const SummaryStep = ({ flow }) => {
           })}
           message={t('spreadsheet.importedMessage')}
         >
-          <FrostDatesPrompt
-            frostWindows={flow.entries.flatMap(
-              ({ packet }) => packet.frostWindows,
-            )}
-            message={t('spreadsheet.frostMessage')}
-          />
           {exceptions.length > 0 && (
             <RowGroup>
               {exceptions.map(([name, count]) => (
@@ -55,6 +49,12 @@ const SummaryStep = ({ flow }) => {
               ))}
             </RowGroup>
           )}
+          <FrostDatesPrompt
+            frostWindows={flow.entries.flatMap(
+              ({ packet }) => packet.frostWindows,
+            )}
+            message={t('spreadsheet.frostMessage')}
+          />
         </EmptyState>
       </ScreenScrollView>
       <ActionBar style={styles.actions}>
