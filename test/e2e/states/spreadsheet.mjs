@@ -26,7 +26,7 @@ const seedList = createCsvFile([
   'Basil,Genovese,£1.80,Plot 47,Mar-May,Jun,barely,Jun-Sep,09/2027',
   ',Mystery from the swap,,,,,,,',
   'Purple sprouting broccoli from the allotment society’s spring seed swap of 2026,Early Purple,,,Mar-Apr,May,1.5,Feb-Apr,2029',
-  'Sweet pea,Cupani,£2.50,,Oct-Feb,after the frosts,2,Jun-Sep,2027',
+  'Sweet pea,Cupani,£2.50,,Oct-Feb,when it warms up,2,Jun-Sep,2027',
 ]);
 
 const createColumnsState = (name, file, finishSetUp) => ({
