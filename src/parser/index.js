@@ -1,4 +1,5 @@
 import { isSouthernHemisphere } from '../planning/frostWindows';
+import { truncateText } from '../utils/text';
 import { extractGerminationDays } from './fields/germinationDays';
 import { extractLengths } from './fields/lengths';
 import { extractDates, extractQuantity } from './fields/packaging';
@@ -16,12 +17,8 @@ const MONTH_DAY = /^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g;
 const DEFAULT_FIRST_FROST_MONTH = { northern: 10, southern: 4 };
 
-const truncateText = (text, maxLength) =>
-  // A cut must not leave half of a surrogate pair.
-  text
-    ?.slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trim() || null;
+const toFieldText = (text, maxLength) =>
+  truncateText(text ?? '', maxLength).trim() || null;
 
 const getSideText = ({ rows, edgeLines }) =>
   [
@@ -73,19 +70,19 @@ export const parsePacket = ({
     .flatMap(paragraph => readSentences(paragraph, languages, calendarOptions));
 
   return {
-    name: truncateText(title.name, MAX_SHORT_TEXT_LENGTH),
-    variety: truncateText(title.variety, MAX_SHORT_TEXT_LENGTH),
-    brand: truncateText(title.brand, MAX_SHORT_TEXT_LENGTH),
+    name: toFieldText(title.name, MAX_SHORT_TEXT_LENGTH),
+    variety: toFieldText(title.variety, MAX_SHORT_TEXT_LENGTH),
+    brand: toFieldText(title.brand, MAX_SHORT_TEXT_LENGTH),
     ...extractType(title, sentences),
     ...extractWindows(sentences, frostDates),
     ...extractLengths(sentences),
     ...extractTemperatures(sentences),
     daysToGerminate: extractGerminationDays(sentences),
     ...extractDates(sentences),
-    quantityNote: truncateText(
+    quantityNote: toFieldText(
       extractQuantity(sentences),
       MAX_SHORT_TEXT_LENGTH,
     ),
-    rawScanText: truncateText(rawText, MAX_RAW_TEXT_LENGTH),
+    rawScanText: toFieldText(rawText, MAX_RAW_TEXT_LENGTH),
   };
 };

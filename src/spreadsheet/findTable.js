@@ -25,7 +25,7 @@ const isMonthLabel = (cell, month) =>
   (/^\d{4}-\d\d-01$/.test(cell) && getMonth(cell) === month);
 
 /** Gives the month that each header stands for, or null. */
-export const findHeaderMonths = headers => {
+const findHeaderMonths = headers => {
   const months = headers.map(header => describeHeader(header).month);
   for (let index = 0; index + ALL_MONTHS.length <= headers.length; index++) {
     const run = headers.slice(index, index + ALL_MONTHS.length);

@@ -1,9 +1,10 @@
 import { findCrop } from '../crops';
 import { expandMonthRange } from '../utils/months';
 import { EMPTY_PACKET_FIELDS, MONTH_FIELD_BY_WINDOW } from '../utils/packets';
+import { truncateText } from '../utils/text';
 import { unescapeCell } from './cellEscaping';
 import { readCell } from './cells/readCell';
-import { MAX_NOTES_LENGTH, truncateText } from './cells/textCells';
+import { MAX_NOTES_LENGTH } from './cells/textCells';
 import { getCell } from './rows';
 
 const DEFAULT_SOWING_METHODS = ['outdoor'];

@@ -4,6 +4,8 @@ export const PACKET_TYPES = ['vegetable', 'herb', 'flower', 'other'];
 
 export const SOWING_METHODS = ['indoor', 'outdoor'];
 
+export const LENGTH_FIELDS = ['depthMm', 'plantSpacingMm', 'rowSpacingMm'];
+
 /** The packet field that holds the months of each window. */
 export const MONTH_FIELD_BY_WINDOW = {
   indoor: 'sowIndoorMonths',

@@ -24,3 +24,10 @@ export const compareStrings = (first, second) => {
 
 /** Joins the non-empty `parts` into one line of details. */
 export const joinDetails = parts => parts.filter(Boolean).join(' · ');
+
+/** Shortens `text` to `maxLength` without leaving half a surrogate pair. */
+export const truncateText = (text, maxLength) =>
+  text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../context/FormattersProvider';
 import { isPlanned } from '../../planning/planDates';
 import { SPACING } from '../../theme';
+import { LENGTH_FIELDS } from '../../utils/packets';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Banner from '../Banner';
@@ -13,8 +14,6 @@ import SheetScrollView from '../SheetScrollView';
 import PacketSummary from './PacketSummary';
 import PlanDetails from './PlanDetails';
 import { usePlanBadges } from './usePlanBadges';
-
-const LENGTH_FIELDS = ['depthMm', 'plantSpacingMm', 'rowSpacingMm'];
 
 /** The first page of an existing plan's sheet: what it is, and its actions. */
 const PlanOverview = ({

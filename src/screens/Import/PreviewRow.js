@@ -9,10 +9,8 @@ import PacketThumbnail from '../../components/PacketThumbnail';
 import TypeBadge from '../../components/TypeBadge';
 import { useFormatters } from '../../context/FormattersProvider';
 import { SPACING } from '../../theme';
-import { isInStock } from '../../utils/packets';
+import { LENGTH_FIELDS, isInStock } from '../../utils/packets';
 import { joinDetails } from '../../utils/text';
-
-const LENGTH_FIELDS = ['depthMm', 'plantSpacingMm', 'rowSpacingMm'];
 
 const PreviewRow = ({ entry: { packet, isDuplicate }, isSkipped }) => {
   const { t } = useTranslation();

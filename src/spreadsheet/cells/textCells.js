@@ -1,16 +1,10 @@
 import { zLongText, zShortText } from '../../api/generated';
+import { truncateText } from '../../utils/text';
 import { unescapeCell } from '../cellEscaping';
 
 const MAX_SHORT_TEXT_LENGTH = zShortText.unwrap().maxLength;
 
 export const MAX_NOTES_LENGTH = zLongText.unwrap().maxLength;
-
-/** Shortens `text` to `maxLength` without leaving half a surrogate pair. */
-export const truncateText = (text, maxLength) =>
-  text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
 
 export const readShortTextCell = (cell, { field }) => {
   const text = unescapeCell(cell).replace(/\s*\n\s*/g, ' ');
